@@ -1,0 +1,8 @@
+export const UNITS = ["m", "m2", "piece", "hour", "set", "kg", "litre", "sheet", "day"];
+
+const THREE_DECIMAL_UNITS = ["m", "m2", "kg"];
+
+/** Measured units always show three decimals (9.000 m²); counted units show only the decimals they have (6 hours). */
+export function hasFixedDecimals(unit) {
+  return THREE_DECIMAL_UNITS.includes(unit);
+}
