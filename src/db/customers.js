@@ -1,0 +1,86 @@
+import { buildSearchKey, buildSortKey } from "../domain/searchText";
+import { createRowDecoder, insertRows, updateRow } from "./rows";
+import { buildSearchCondition } from "./search";
+
+const PHONE_KEY_LENGTH = 7;
+const COLUMNS = "id, name, phone, address, note, archived, sortKey, createdAt";
+
+const decodeCustomer = createRowDecoder({ booleans: ["archived"] });
+
+// The trailing digits are the same in the local and the international form of a number, in any country.
+function buildPhoneKey(phone) {
+  return phone.replace(/\D/g, "").slice(-PHONE_KEY_LENGTH);
+}
+
+function buildCustomerRow({ name, phone = "", address = "", note = "" }) {
+  return {
+    name,
+    phone,
+    address,
+    note,
+    phoneKey: buildPhoneKey(phone),
+    sortKey: buildSortKey(name),
+    searchKey: buildSearchKey(name, phone, address),
+  };
+}
+
+/** @param {{ name: string, phone?: string, address?: string, note?: string }} fields */
+export async function createCustomer(db, fields) {
+  const id = db.createId();
+  await insertRows(db, "customers", [{ id, ...buildCustomerRow(fields), createdAt: db.getNow().getTime() }]);
+  return id;
+}
+
+/** Replaces all of `name`, `phone`, `address` and `note`. */
+export async function updateCustomer(db, id, fields) {
+  await updateRow(db, "customers", id, buildCustomerRow(fields));
+}
+
+export async function setCustomerArchived(db, id, archived) {
+  await updateRow(db, "customers", id, { archived });
+}
+
+/** @param {{ customerId: string } | { newCustomer: { name: string, phone?: string } }} selection */
+export async function resolveCustomerId(tx, selection) {
+  return selection.customerId ?? createCustomer(tx, selection.newCustomer);
+}
+
+export async function getCustomer(db, id) {
+  const row = await db.getFirst(`SELECT ${COLUMNS} FROM customers WHERE id = ?`, [id]);
+  return row ? decodeCustomer(row) : null;
+}
+
+/** One page in name order. `query` also matches a customer's jobs, so a number plate finds its owner. */
+export async function listCustomers(db, { query = "", archived = false, after, limit }) {
+  const conditions = ["archived = ?"];
+  const params = [archived ? 1 : 0];
+  if (query.trim() !== "") {
+    const customerMatch = buildSearchCondition("customers.searchKey", query);
+    const jobMatch = buildSearchCondition("jobs.searchKey", query);
+    conditions.push(
+      `(${customerMatch.sql} OR EXISTS (SELECT 1 FROM jobs WHERE jobs.customerId = customers.id AND ${jobMatch.sql}))`,
+    );
+    params.push(...customerMatch.params, ...jobMatch.params);
+  }
+  if (after) {
+    conditions.push("(sortKey, id) > (?, ?)");
+    params.push(after.sortKey, after.id);
+  }
+  const rows = await db.getAll(
+    `SELECT ${COLUMNS} FROM customers WHERE ${conditions.join(" AND ")} ORDER BY sortKey, id LIMIT ?`,
+    [...params, limit],
+  );
+  return rows.map(decodeCustomer);
+}
+
+export async function hasArchivedCustomers(db) {
+  return Boolean(await db.getFirst("SELECT 1 FROM customers WHERE archived = 1 LIMIT 1"));
+}
+
+/** Customers whose number ends like `phone`: the candidates for a comparison of the whole number. */
+export async function listCustomersByPhoneSuffix(db, phone) {
+  const phoneKey = buildPhoneKey(phone);
+  if (phoneKey === "") return [];
+  const rows = await db.getAll(`SELECT ${COLUMNS} FROM customers WHERE phoneKey = ?`, [phoneKey]);
+  return rows.map(decodeCustomer);
+}

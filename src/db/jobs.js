@@ -1,0 +1,49 @@
+import { buildSearchKey } from "../domain/searchText";
+import { insertRows, updateRow } from "./rows";
+import { buildSearchCondition } from "./search";
+
+const SELECT_JOBS = `
+  SELECT jobs.id, jobs.customerId, jobs.title, jobs.siteAddress, jobs.reference, jobs.createdAt,
+    customers.name AS customerName
+  FROM jobs CROSS JOIN customers ON customers.id = jobs.customerId`;
+const NEWEST_FIRST = "ORDER BY jobs.createdAt DESC, jobs.id DESC";
+
+function buildJobRow({ title = "", siteAddress = "", reference = "" }) {
+  return { title, siteAddress, reference, searchKey: buildSearchKey(title, reference, siteAddress) };
+}
+
+/** @param {{ customerId: string, title?: string, siteAddress?: string, reference?: string }} fields */
+export async function createJob(db, { customerId, ...fields }) {
+  const id = db.createId();
+  await insertRows(db, "jobs", [{ id, customerId, ...buildJobRow(fields), createdAt: db.getNow().getTime() }]);
+  return id;
+}
+
+/** Replaces all of `title`, `siteAddress` and `reference`. */
+export async function updateJob(db, id, fields) {
+  await updateRow(db, "jobs", id, buildJobRow(fields));
+}
+
+export async function getJob(db, id) {
+  return (await db.getFirst(`${SELECT_JOBS} WHERE jobs.id = ?`, [id])) ?? null;
+}
+
+export function listCustomerJobs(db, customerId) {
+  return db.getAll(`${SELECT_JOBS} WHERE jobs.customerId = ? ${NEWEST_FIRST}`, [customerId]);
+}
+
+/** One page, newest first: the jobs of `customerId`, or without it those of all customers who are not archived. */
+export function listJobs(db, { customerId, query = "", after, limit }) {
+  const conditions = [customerId ? "jobs.customerId = ?" : "customers.archived = 0"];
+  const params = customerId ? [customerId] : [];
+  if (query.trim() !== "") {
+    const match = buildSearchCondition("(jobs.searchKey || ' ' || customers.searchKey)", query);
+    conditions.push(match.sql);
+    params.push(...match.params);
+  }
+  if (after) {
+    conditions.push("(jobs.createdAt, jobs.id) < (?, ?)");
+    params.push(after.createdAt, after.id);
+  }
+  return db.getAll(`${SELECT_JOBS} WHERE ${conditions.join(" AND ")} ${NEWEST_FIRST} LIMIT ?`, [...params, limit]);
+}
