@@ -16,8 +16,9 @@ CREATE TABLE priceItems (
   lastUsedAt INTEGER,
   CHECK ((unitPrice IS NULL) = (currency IS NULL))
 ) STRICT;
-CREATE INDEX priceItemsByName ON priceItems (active, kind, sortKey, id);
-CREATE INDEX priceItemsByLastUse ON priceItems (lastUsedAt) WHERE lastUsedAt IS NOT NULL;
+CREATE INDEX priceItemsByKind ON priceItems (active, kind, sortKey, id);
+CREATE INDEX priceItemsByName ON priceItems (active, sortKey, id);
+CREATE INDEX priceItemsByLastUse ON priceItems (active, lastUsedAt) WHERE lastUsedAt IS NOT NULL;
 
 CREATE TABLE kits (
   id TEXT PRIMARY KEY,

@@ -1,0 +1,109 @@
+import { ITEM_KINDS } from "../domain/priceItem";
+import { decodePriceItem } from "./priceItems";
+import { buildSearchCondition } from "./search";
+
+const RECENT_ITEM_LIMIT = 5;
+
+const IS_ACTIVE = { sql: "active = 1", params: [] };
+const IS_INACTIVE = { sql: "active = 0", params: [] };
+
+function joinConditions(conditions) {
+  return {
+    sql: conditions.map(({ sql }) => `(${sql})`).join(" AND "),
+    params: conditions.flatMap(({ params }) => params),
+  };
+}
+
+function negateCondition({ sql, params }) {
+  return { sql: `NOT (${sql})`, params };
+}
+
+function buildInCondition(column, values) {
+  return { sql: `${column} IN (${values.map(() => "?").join(", ")})`, params: values };
+}
+
+function buildPricedCondition(currency) {
+  return { sql: "currency IS ?", params: [currency] };
+}
+
+async function selectItems(db, conditions, { order, limit, group }) {
+  const { sql, params } = joinConditions(conditions);
+  const rows = await db.getAll(`SELECT * FROM priceItems WHERE ${sql} ORDER BY ${order} LIMIT ?`, [...params, limit]);
+  return rows.map((row) => ({ ...decodePriceItem(row), group }));
+}
+
+/**
+ * Reads one page of consecutive `groups` (`[{ name, conditions }]`), each sorted by name. One query per group lets
+ * an index supply the order. Every item carries its `group`, from which the next page resumes.
+ */
+async function listGroupedItems(db, groups, { after, limit }) {
+  const firstIndex = Math.max(
+    groups.findIndex(({ name }) => name === after?.group),
+    0,
+  );
+  let items = [];
+  for (const { name, conditions } of groups.slice(firstIndex)) {
+    if (items.length >= limit) break;
+    const cursor = name === after?.group ? [{ sql: "(sortKey, id) > (?, ?)", params: [after.sortKey, after.id] }] : [];
+    const options = { order: "sortKey, id", limit: limit - items.length, group: name };
+    items = items.concat(await selectItems(db, [...conditions, ...cursor], options));
+  }
+  return items;
+}
+
+function buildFilterConditions({ filter = "active", currency, query = "" }) {
+  const conditionsByFilter = {
+    active: [IS_ACTIVE],
+    priced: [IS_ACTIVE, buildPricedCondition(currency)],
+    unpriced: [IS_ACTIVE, negateCondition(buildPricedCondition(currency))],
+    inactive: [IS_INACTIVE],
+  };
+  return [...conditionsByFilter[filter], buildSearchCondition("searchKey", query)];
+}
+
+/** Materials, then labour. `filter` is "active", "inactive", or "priced" or "unpriced" in `currency`. */
+export function listPriceItems(db, { after, limit, ...criteria }) {
+  const groups = ITEM_KINDS.map((kind) => ({
+    name: kind,
+    conditions: [...buildFilterConditions(criteria), { sql: "kind = ?", params: [kind] }],
+  }));
+  return listGroupedItems(db, groups, { after, limit });
+}
+
+/**
+ * Active items in the order in which a quote most likely needs them. Those in `preferredUnits` come first, as the
+ * groups "recent", "priced" and "unpriced"; the rest follow as "otherUnits". The first page holds every recent item.
+ */
+export async function listPickerItems(db, { currency, preferredUnits = [], query, after, limit }) {
+  const conditions = buildFilterConditions({ query });
+  const isPriced = buildPricedCondition(currency);
+  const hasPreferredUnit = buildInCondition("unit", preferredUnits);
+  const fitConditions = preferredUnits.length > 0 ? [...conditions, hasPreferredUnit] : conditions;
+
+  const wasUsed = { sql: "lastUsedAt IS NOT NULL", params: [] };
+  const recentOptions = { order: "lastUsedAt DESC", limit: RECENT_ITEM_LIMIT, group: "recent" };
+  const recentItems = await selectItems(db, [...fitConditions, wasUsed], recentOptions);
+  const recentIds = recentItems.map(({ id }) => id);
+  const isNotRecent = negateCondition(buildInCondition("id", recentIds));
+
+  const groups = [
+    { name: "priced", conditions: [...fitConditions, isNotRecent, isPriced] },
+    { name: "unpriced", conditions: [...fitConditions, isNotRecent, negateCondition(isPriced)] },
+  ];
+  if (preferredUnits.length > 0) {
+    groups.push({ name: "otherUnits", conditions: [...conditions, negateCondition(hasPreferredUnit)] });
+  }
+  const leadingItems = after ? [] : recentItems;
+  return [...leadingItems, ...(await listGroupedItems(db, groups, { after, limit: limit - leadingItems.length }))];
+}
+
+/** Returns `{ active, unpriced, inactive }`, the size of each filter of listPriceItems. */
+export function countPriceItems(db, currency) {
+  return db.getFirst(
+    `SELECT
+       (SELECT count(*) FROM priceItems WHERE active = 1) AS active,
+       (SELECT count(*) FROM priceItems WHERE active = 1 AND currency IS NOT ?) AS unpriced,
+       (SELECT count(*) FROM priceItems WHERE active = 0) AS inactive`,
+    [currency],
+  );
+}

@@ -1,0 +1,62 @@
+import { buildSearchKey, buildSortKey } from "../domain/searchText";
+import { createRowDecoder, insertRows, updateRow } from "./rows";
+
+export const decodePriceItem = createRowDecoder({ booleans: ["active"] });
+
+function buildNameColumns(name) {
+  return { name, sortKey: buildSortKey(name), searchKey: buildSearchKey(name) };
+}
+
+function buildPriceColumns(unitPrice, currency) {
+  return { unitPrice, currency: unitPrice === null ? null : currency };
+}
+
+/**
+ * Completes `fields` to a priceItems row. `name`, `kind` and `unit` are required, and `currency` with a `unitPrice`.
+ * Other fields, such as `id`, pass through.
+ */
+export function buildPriceItemRow(fields) {
+  return {
+    tradeCode: null,
+    seedKey: null,
+    wastePct: "0",
+    minimumQuantity: null,
+    active: true,
+    ...fields,
+    ...buildNameColumns(fields.name),
+    ...buildPriceColumns(fields.unitPrice ?? null, fields.currency),
+  };
+}
+
+export async function createPriceItem(db, fields) {
+  const id = db.createId();
+  await insertRows(db, "priceItems", [buildPriceItemRow({ ...fields, id })]);
+  return id;
+}
+
+export async function getPriceItem(db, id) {
+  const row = await db.getFirst("SELECT * FROM priceItems WHERE id = ?", [id]);
+  return row ? decodePriceItem(row) : null;
+}
+
+/** A change of `unitPrice` must come with its `currency`. */
+export async function updatePriceItem(db, id, changes) {
+  await updateRow(db, "priceItems", id, {
+    ...changes,
+    ...("name" in changes && buildNameColumns(changes.name)),
+    ...("unitPrice" in changes && buildPriceColumns(changes.unitPrice, changes.currency)),
+  });
+}
+
+export function setItemPrice(db, id, unitPrice, currency) {
+  return updatePriceItem(db, id, { unitPrice, currency });
+}
+
+/** Relabels the prices in currency `from` as `to`, or clears them so that the user enters them again. */
+export async function changePriceCurrency(db, { from, to, shouldKeepNumbers }) {
+  if (shouldKeepNumbers) {
+    await db.run("UPDATE priceItems SET currency = ? WHERE currency = ?", [to, from]);
+  } else {
+    await db.run("UPDATE priceItems SET unitPrice = NULL, currency = NULL WHERE currency = ?", [from]);
+  }
+}
