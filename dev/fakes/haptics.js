@@ -1,0 +1,8 @@
+export function createFakeHaptics() {
+  const taps = [];
+  return {
+    taps,
+    tapLight: async () => void taps.push("light"),
+    tapMedium: async () => void taps.push("medium"),
+  };
+}

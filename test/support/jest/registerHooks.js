@@ -1,0 +1,4 @@
+import { removeTemporaryDirectories } from "../services/temporaryDirectories";
+
+afterEach(() => globalThis.setTimeZone());
+afterAll(removeTemporaryDirectories);
