@@ -22,9 +22,12 @@ CREATE TABLE measurements (
   pieceCount INTEGER NOT NULL CHECK (pieceCount BETWEEN 1 AND 9999),
   quantity TEXT NOT NULL,
   unit TEXT NOT NULL CHECK (unit IN ('m', 'm2')),
+  position INTEGER NOT NULL,
+  jobSortKey TEXT NOT NULL,
   searchKey TEXT NOT NULL,
   createdAt INTEGER NOT NULL
 ) STRICT;
-CREATE INDEX measurementsByJob ON measurements (jobId, createdAt);
+CREATE INDEX measurementsByJob ON measurements (jobId, position);
+CREATE UNIQUE INDEX measurementsByListOrder ON measurements (jobSortKey, position);
 CREATE INDEX measurementsByTemplate ON measurements (templateId);
 `;
