@@ -1,15 +1,30 @@
 import { DATA_DIRECTORY, DATABASE_PATH } from "../domain/storagePaths";
-import { createConnection } from "./connection";
-import { MIGRATIONS } from "./migrations";
+import { openDatabaseFile } from "./databaseFile";
+import { cleanUpAfterRestore, createPrivateDirectory, recoverDataDirectory } from "./dataDirectory";
+import { getSchemaVersion, migrateDatabase } from "./migrateDatabase";
+import { getSettings } from "./settings";
 
+// Starting afresh would hide the loss of the database, and cleanup would then delete its photos as orphans.
+async function assertDatabaseNotLost(db, files) {
+  if ((await getSchemaVersion(db)) > 0) return;
+  const mediaFileCount = (await files.listDirectory(`${DATA_DIRECTORY}/media`)).length;
+  if (mediaFileCount > 0) throw new Error(`${DATABASE_PATH} is empty beside ${mediaFileCount} media files`);
+}
+
+/** Opens and migrates the app's database. When it rejects, the database file is as it was. */
 export async function openDatabase(services) {
-  await services.files.createDirectory(DATA_DIRECTORY);
-  const driver = await services.sqlite.openDatabase(DATABASE_PATH);
-  const db = createConnection({ driver, createId: services.ids.createId, getNow: services.clock.getNow });
-  await db.exec("PRAGMA foreign_keys = ON");
-  const { user_version: version } = await db.getFirst("PRAGMA user_version");
-  for (let index = version; index < MIGRATIONS.length; index++) {
-    await db.runInTransaction((tx) => tx.exec(`${MIGRATIONS[index]}; PRAGMA user_version = ${index + 1}`));
+  await recoverDataDirectory(services.files);
+  await createPrivateDirectory(services.files, DATA_DIRECTORY);
+  const db = await openDatabaseFile(services, DATABASE_PATH);
+  try {
+    await assertDatabaseNotLost(db, services.files);
+    await migrateDatabase(db);
+    await db.exec("PRAGMA foreign_keys = ON");
+    if ((await getSettings(db)) === null) throw new Error(`${DATABASE_PATH} has no settings row`);
+  } catch (error) {
+    await db.close();
+    throw error;
   }
+  await cleanUpAfterRestore(services);
   return db;
 }
