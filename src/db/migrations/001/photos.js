@@ -16,13 +16,16 @@ CREATE TABLE photoAnnotations (
   position INTEGER NOT NULL,
   kind TEXT NOT NULL CHECK (kind IN ('label', 'dimension')),
   text TEXT NOT NULL DEFAULT '',
+  lengthCm TEXT,
+  caption TEXT NOT NULL DEFAULT '',
   measurementId TEXT REFERENCES measurements (id) ON DELETE SET NULL,
   dimensionKey TEXT,
   colorIndex INTEGER NOT NULL,
   x REAL NOT NULL CHECK (x BETWEEN 0 AND 1),
   y REAL NOT NULL CHECK (y BETWEEN 0 AND 1),
   endX REAL CHECK (endX BETWEEN 0 AND 1),
-  endY REAL CHECK (endY BETWEEN 0 AND 1)
+  endY REAL CHECK (endY BETWEEN 0 AND 1),
+  CHECK ((kind = 'dimension') = (endX IS NOT NULL AND endY IS NOT NULL))
 ) STRICT;
 CREATE INDEX photoAnnotationsByPhoto ON photoAnnotations (photoId, position);
 CREATE INDEX photoAnnotationsByMeasurement ON photoAnnotations (measurementId);
