@@ -33,9 +33,12 @@ CREATE TABLE quotes (
   UNIQUE (number, revision)
 ) STRICT;
 CREATE UNIQUE INDEX quotesCurrentRevision ON quotes (number) WHERE superseded = 0;
-CREATE INDEX quotesByRoot ON quotes (rootId, revision);
-CREATE INDEX quotesByCustomer ON quotes (customerId, createdAt);
-CREATE INDEX quotesByJob ON quotes (jobId, createdAt);
+CREATE INDEX quotesByUpdate ON quotes (updatedAt, number) WHERE superseded = 0;
+CREATE INDEX quotesByStatus ON quotes (status, updatedAt, number) WHERE superseded = 0;
+CREATE INDEX quotesByValidity ON quotes (status, validUntil, number) WHERE superseded = 0;
+CREATE INDEX quotesBySendTime ON quotes (sentAt) WHERE superseded = 0;
+CREATE INDEX quotesByCustomer ON quotes (customerId, updatedAt, number);
+CREATE INDEX quotesByJob ON quotes (jobId, updatedAt, number);
 
 CREATE TABLE quoteLines (
   id TEXT PRIMARY KEY,
@@ -67,4 +70,48 @@ CREATE TABLE quoteFiles (
   quoteId TEXT NOT NULL REFERENCES quotes (id),
   PRIMARY KEY (filePath, quoteId)
 ) STRICT;
+CREATE INDEX quoteFilesByQuote ON quoteFiles (quoteId);
+
+CREATE TABLE expiryNotifications (
+  quoteId TEXT PRIMARY KEY REFERENCES quotes (id),
+  scheduledFor INTEGER NOT NULL
+) STRICT;
+
+CREATE TRIGGER lockQuoteContent BEFORE UPDATE OF
+  id, number, revision, rootId, customerId, jobId, validUntil, currency, marginPct, discountType, discountValue,
+  deliveryAmount, vatPct, terms, depositType, depositValue, documentLanguage, isSummary, hasSignature, subtotal,
+  pricedLineCount, unpricedLineCount, totalAmount, createdAt, sentAt
+ON quotes WHEN OLD.status <> 'draft'
+BEGIN SELECT RAISE(ABORT, 'quote is locked: status is not draft'); END;
+
+CREATE TRIGGER lockQuoteDelete BEFORE DELETE ON quotes WHEN OLD.status <> 'draft'
+BEGIN SELECT RAISE(ABORT, 'quote is locked: status is not draft'); END;
+
+CREATE TRIGGER checkQuoteStatusTransition BEFORE UPDATE OF status ON quotes
+WHEN NOT (
+  (OLD.status = 'draft' AND NEW.status = 'sent' AND NEW.totalAmount IS NOT NULL)
+  OR (OLD.status = 'sent' AND NEW.status IN ('approved', 'lost') AND OLD.superseded = 0)
+)
+BEGIN SELECT RAISE(ABORT, 'quote status transition is not allowed'); END;
+
+CREATE TRIGGER lockQuoteLineInsert BEFORE INSERT ON quoteLines
+WHEN (SELECT status FROM quotes WHERE id = NEW.quoteId) <> 'draft'
+BEGIN SELECT RAISE(ABORT, 'quote is locked: status is not draft'); END;
+
+-- measurementId is omitted: deleting a measurement sets it to null, and measurementSource keeps what was printed.
+CREATE TRIGGER lockQuoteLineUpdate BEFORE UPDATE OF
+  id, quoteId, lineageId, position, kind, description, quantity, unit, unitPrice, wastePct, isOptional, priceItemId,
+  measurementSource
+ON quoteLines WHEN EXISTS (SELECT 1 FROM quotes WHERE id IN (OLD.quoteId, NEW.quoteId) AND status <> 'draft')
+BEGIN SELECT RAISE(ABORT, 'quote is locked: status is not draft'); END;
+
+CREATE TRIGGER lockQuoteLineDelete BEFORE DELETE ON quoteLines
+WHEN (SELECT status FROM quotes WHERE id = OLD.quoteId) <> 'draft'
+BEGIN SELECT RAISE(ABORT, 'quote is locked: status is not draft'); END;
+
+CREATE TRIGGER lockQuoteSnapshotUpdate BEFORE UPDATE ON quoteSnapshots
+BEGIN SELECT RAISE(ABORT, 'quote is locked: a snapshot is immutable'); END;
+
+CREATE TRIGGER lockQuoteSnapshotDelete BEFORE DELETE ON quoteSnapshots
+BEGIN SELECT RAISE(ABORT, 'quote is locked: a snapshot is immutable'); END;
 `;
