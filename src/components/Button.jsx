@@ -1,0 +1,67 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { radii, sizes, spacing } from "../theme/tokens";
+import { useLayout } from "../theme/useLayout";
+import { useColors } from "../theme/useTheme";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+function getAppearance(variant, colors) {
+  return {
+    primary: { fill: colors.accentFill, color: "onFill" },
+    secondary: { fill: colors.tones.accent.fill, color: "accent" },
+    plain: { fill: "transparent", color: "accent" },
+    danger: { fill: colors.dangerFill, color: "onFill" },
+    dangerPlain: { fill: "transparent", color: "danger" },
+    disabled: { fill: colors.track, color: "textSecondary" },
+  }[variant];
+}
+
+/** `variant` is "primary", "secondary", "plain", "danger" or "dangerPlain". `onPress` gets no event. */
+export function Button({ label, icon, variant = "primary", isSmall, isDisabled, isBusy, onPress, style, ...props }) {
+  const colors = useColors();
+  const { fill, color } = getAppearance(isDisabled ? "disabled" : variant, colors);
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, isSmall && styles.small, { backgroundColor: fill }, style]}
+      {...props}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!isBusy && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
+      <Text variant={isSmall ? "label" : "button"} color={color} isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Lays out buttons side by side, or one below the other when the text is large. Give each `style={BUTTON_GROW}`. */
+export function ButtonRow({ children, style }) {
+  const { isStacked } = useLayout();
+  return <View style={[styles.row, isStacked && styles.stack, style]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    minWidth: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.button,
+  },
+  small: { minHeight: sizes.touchTarget, gap: 6, borderRadius: radii.field },
+  label: { flexShrink: 1 },
+  row: { flexDirection: "row", gap: spacing.sm },
+  stack: { flexDirection: "column" },
+  grow: { flexGrow: 1, flexShrink: 1 },
+});
+
+export const BUTTON_GROW = styles.grow;

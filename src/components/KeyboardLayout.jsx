@@ -1,0 +1,48 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { radii, spacing } from "../theme/tokens";
+
+// Room below the caret for the rest of the field and its error message.
+const FOCUSED_FIELD_CLEARANCE = 56;
+
+/** The padding of scrolling content, which ends clear of a floating footer. */
+export const CONTENT_PADDING = { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: 40 };
+
+/** Content above a `footer` that rides on the keyboard. If `isScrollable`, the focused field is kept above both. */
+export function KeyboardLayout({ isScrollable, footer, isFooterFloating, scrollRef, children }) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = Math.max(insets.bottom, spacing.md);
+
+  return (
+    <>
+      <View style={[styles.fill, footer ? isFooterFloating && styles.underFooter : { marginBottom: insets.bottom }]}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={footerHeight + FOCUSED_FIELD_CLEARANCE}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      {Boolean(footer) && (
+        <KeyboardStickyView offset={{ opened: bottomPadding - spacing.sm }} style={{ paddingBottom: bottomPadding }}>
+          <View onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  underFooter: { marginBottom: -radii.sheet },
+  content: { ...CONTENT_PADDING, flexGrow: 1, gap: spacing.md },
+});

@@ -1,0 +1,66 @@
+import Big from "big.js";
+import { z } from "zod";
+import { MAX_AMOUNT, MAX_INPUT_DECIMALS, MAX_NAME_LENGTH } from "../domain/limits";
+import { parseDecimalInput } from "../domain/numberInput";
+
+/** Builds a zod rule for typed text from `check(text)`, which returns `{ value }` or `{ message }`. */
+function createRule(check) {
+  return z.string().transform((text, context) => {
+    const { value, message } = check(text.trim());
+    if (message === undefined) return value;
+    context.addIssue({ code: z.ZodIssueCode.custom, message });
+    return z.NEVER;
+  });
+}
+
+/** A rule for text, which it trims. */
+export function createTextRule({ t, formatDecimal }, { isRequired = false, maxLength = MAX_NAME_LENGTH } = {}) {
+  return createRule((text) => {
+    if (isRequired && text === "") return { message: t("validation.required") };
+    if (text.length > maxLength) {
+      return {
+        message: t("validation.tooLong", { max: formatDecimal(maxLength), length: formatDecimal(text.length) }),
+      };
+    }
+    return { value: text };
+  });
+}
+
+/** Returns the message for a failed result of `parseDecimalInput`. */
+export function describeNumberError({ errorCode, readings }, { t, formatInput }) {
+  if (errorCode === "empty") return t("validation.required");
+  if (errorCode === "negative") return t("validation.negativeNumber");
+  if (errorCode === "ambiguous") {
+    return t("validation.ambiguousNumber", { grouped: readings.grouped, decimal: formatInput(readings.decimal) });
+  }
+  return t("validation.invalidNumber", { example: formatInput("12.5") });
+}
+
+function describeRangeError(value, format, { min = "0", max = MAX_AMOUNT, isPositive, maxDecimals }) {
+  const { t, formatDecimal } = format;
+  if (isPositive && value.eq(0)) return t("validation.notPositive");
+  if (value.lt(min) || value.gt(max)) {
+    return t("validation.outOfRange", { min: formatDecimal(min), max: formatDecimal(max) });
+  }
+  if (value.round(maxDecimals).eq(value)) return undefined;
+  return maxDecimals === 0 ? t("validation.notInteger") : t("validation.tooManyDecimals", { max: maxDecimals });
+}
+
+/**
+ * A rule for a number, which gives a decimal string. `options` are `{ min, max, isPositive, maxDecimals, emptyValue }`.
+ * An empty field is an error unless `emptyValue`, such as null or "0", is given.
+ */
+export function createDecimalRule(format, options = {}) {
+  return createRule((text) => {
+    if (text === "" && options.emptyValue !== undefined) return { value: options.emptyValue };
+    const result = parseDecimalInput(text, format.locale);
+    if (result.errorCode) return { message: describeNumberError(result, format) };
+    const message = describeRangeError(new Big(result.value), format, { maxDecimals: MAX_INPUT_DECIMALS, ...options });
+    return { value: result.value, message };
+  });
+}
+
+/** A rule for a whole number from `min` to `max`, which gives a JavaScript number. */
+export function createIntegerRule(format, { min, max }) {
+  return createDecimalRule(format, { min, max, maxDecimals: 0 }).transform(Number);
+}

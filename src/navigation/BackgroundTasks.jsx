@@ -1,0 +1,4 @@
+/** Mounts the work that belongs to no screen. */
+export function BackgroundTasks() {
+  return null;
+}

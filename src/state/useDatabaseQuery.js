@@ -1,0 +1,48 @@
+import { NavigationContext } from "@react-navigation/native";
+import { useCallback, useContext, useEffect, useState } from "react";
+import useLatestCallback from "use-latest-callback";
+import { useApp } from "./appContext";
+import { createQueryLoader } from "./queryLoader";
+
+/** Calls `reload` after each write. A screen that is covered by another waits until it is focused again. */
+function subscribeToWrites(db, navigation, reload) {
+  let isStale = false;
+  const unsubscribeFromDatabase = db.subscribe(() => {
+    isStale = navigation !== undefined && !navigation.isFocused();
+    if (!isStale) reload();
+  });
+  const unsubscribeFromFocus = navigation?.addListener("focus", () => {
+    if (isStale) reload();
+    isStale = false;
+  });
+  return () => {
+    unsubscribeFromDatabase();
+    unsubscribeFromFocus?.();
+  };
+}
+
+/**
+ * Returns `{ data, error, isLoading, reload }` for `load(db, ...args)`, and loads again after a write or when `args`
+ * change by value. The previous `data` stays until the next arrives, so `isLoading` holds only before the first.
+ */
+export function useDatabaseQuery(load, ...args) {
+  const { db } = useApp();
+  const navigation = useContext(NavigationContext);
+  const [outcome, setOutcome] = useState(null);
+  const [reloadCount, setReloadCount] = useState(0);
+  const argsKey = JSON.stringify(args);
+  const loadData = useLatestCallback(async () => load(db, ...args));
+
+  useEffect(() => {
+    const loader = createQueryLoader(loadData, setOutcome);
+    const unsubscribe = subscribeToWrites(db, navigation, loader.request);
+    loader.request();
+    return () => {
+      loader.cancel();
+      unsubscribe();
+    };
+  }, [db, navigation, loadData, argsKey, reloadCount]);
+
+  const reload = useCallback(() => setReloadCount((count) => count + 1), []);
+  return { data: outcome?.data, error: outcome?.error, isLoading: outcome === null, reload };
+}
