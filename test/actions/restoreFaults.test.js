@@ -1,0 +1,88 @@
+import { isDeepStrictEqual } from "node:util";
+import { createBackup } from "../../src/actions/createBackup";
+import { listPreservedDirectories } from "../../src/db/dataDirectory";
+import { openDatabase } from "../../src/db/openDatabase";
+import { createBackupBytes, restoreBackupBytes } from "../support/backup/archives";
+import { createCompleteApp } from "../support/backup/completeData";
+import { createFaultInjector, FAULT_MODES } from "../support/backup/faultInjection";
+import { cloneServices, readStoredState } from "../support/backup/storedState";
+import { createTestServices } from "../support/createTestServices";
+
+let current;
+let backupBytes;
+
+beforeAll(async () => {
+  jest.spyOn(console, "warn").mockImplementation(() => {});
+  backupBytes = await createBackupBytes((await createCompleteApp()).app);
+  current = (await createCompleteApp({ settings: { companyName: "Current", nextQuoteSeq: 41 } })).app;
+  await current.services.files.writeBytes("storage/data/media/logo.png", Uint8Array.of(1, 2, 3));
+});
+
+/** Runs `work(app)` on a copy of `initialServices` with `fault`. Returns the steps taken and the copy's services. */
+async function runWithFault(initialServices, fault, work) {
+  const services = cloneServices(initialServices);
+  const injector = createFaultInjector(services);
+  const db = await openDatabase(injector.services).catch(() => undefined);
+  injector.arm(fault);
+  await work({ ...current, db, services: injector.services }).catch(() => {});
+  await injector.closeHandles();
+  return { services, steps: injector.steps };
+}
+
+const restore = (app) => restoreBackupBytes(app, backupBytes);
+
+async function readStateAfterRestart(services) {
+  const db = await openDatabase(services);
+  const state = await readStoredState({ db, services });
+  await db.close();
+  return state;
+}
+
+async function findDatabaseCopies({ files }, expectedBase64) {
+  const directories = ["storage/data", ...(await listPreservedDirectories(files)).map(({ directory }) => directory)];
+  const contents = await Promise.all(directories.map((directory) => files.readBase64(`${directory}/tapeline.db`)));
+  return contents.filter((content) => content === expectedBase64);
+}
+
+test.each(FAULT_MODES)("a restore leaves the old or the new data when $mode at any step", async ({ isFatal }) => {
+  const { services, steps } = await runWithFault(current.services, null, restore);
+  const states = { old: await readStoredState(current), new: await readStateAfterRestart(services) };
+  const outcomes = new Set();
+  for (const [stepIndex, step] of steps.entries()) {
+    const run = await runWithFault(current.services, { stepIndex, isFatal }, restore);
+    const state = await readStateAfterRestart(run.services);
+    outcomes.add(Object.keys(states).find((name) => isDeepStrictEqual(state, states[name])) ?? `mixed at ${step}`);
+  }
+  expect([...outcomes].sort()).toEqual(["new", "old"]);
+});
+
+test.each(FAULT_MODES)("a restore never loses an unreadable database when $mode at any step", async ({ isFatal }) => {
+  const initialServices = createTestServices();
+  await initialServices.files.writeBytes("storage/data/tapeline.db", new Uint8Array(5000).fill(9));
+  const unreadableBase64 = await initialServices.files.readBase64("storage/data/tapeline.db");
+  const { steps } = await runWithFault(initialServices, null, restore);
+  for (const [stepIndex, step] of steps.entries()) {
+    const { services } = await runWithFault(initialServices, { stepIndex, isFatal }, restore);
+    await readStateAfterRestart(services).catch(() => {});
+    expect([step, (await findDatabaseCopies(services, unreadableBase64)).length]).toEqual([step, 1]);
+  }
+});
+
+test("a restore succeeds after one that was killed at any step", async () => {
+  const { services, steps } = await runWithFault(current.services, null, restore);
+  const expectedState = await readStateAfterRestart(services);
+  for (const stepIndex of steps.keys()) {
+    const run = await runWithFault(current.services, { stepIndex, isFatal: true }, restore);
+    const app = await restore({ services: run.services, db: await openDatabase(run.services) });
+    expect(await readStoredState(app)).toEqual(expectedState);
+    await app.db.close();
+  }
+});
+
+test("a backup leaves no partial archive when the disk fills at any step", async () => {
+  const { steps } = await runWithFault(current.services, null, createBackup);
+  for (const [stepIndex, step] of steps.slice(0, -1).entries()) {
+    const { services } = await runWithFault(current.services, { stepIndex, isFatal: false }, createBackup);
+    expect([step, await services.files.listDirectory("cache/temp")]).toEqual([step, []]);
+  }
+});
