@@ -52,19 +52,21 @@ async function stageArchive(services, progress) {
   return { createdAt: manifest.createdAt, counts: database.counts, hasMissingFiles };
 }
 
-async function countCurrentRecords(db) {
+async function describeCurrentData(db) {
+  const unreadableData = { currentCounts: null, hasCurrentData: false };
+  if (!db) return unreadableData;
   try {
-    return db ? await countRecords(db) : null;
+    return { currentCounts: await countRecords(db), hasCurrentData: (await getSettings(db)).currency !== null };
   } catch {
     // A database can open and still be damaged. It is then set aside like one that does not open.
-    return null;
+    return unreadableData;
   }
 }
 
 /**
  * Extracts and verifies `pickedFile` beside the current data, which it does not touch. Resolves to the staged restore
- * `{ createdAt, counts, currentCounts, hasMissingFiles }`; `currentCounts` is null if the current data is unreadable.
- * `db` is absent when the database could not be opened. `taskOptions` is `{ signal, onProgress(percent) }`.
+ * `{ createdAt, counts, hasMissingFiles, currentCounts, hasCurrentData }`. `currentCounts` is null if the current data
+ * is unreadable, and `hasCurrentData` is false then and before setup. `taskOptions` is `{ signal, onProgress(percent) }`.
  */
 export async function stageRestore({ db, services }, pickedFile, taskOptions) {
   const { files } = services;
@@ -73,7 +75,7 @@ export async function stageRestore({ db, services }, pickedFile, taskOptions) {
   try {
     await pickedFile.copyTo(ARCHIVE_COPY_PATH);
     const backup = await stageArchive(services, createProgressTracker(taskOptions));
-    return { ...backup, currentCounts: await countCurrentRecords(db) };
+    return { ...backup, ...(await describeCurrentData(db)) };
   } catch (error) {
     await files.remove(STAGING_DIRECTORY);
     throw error;

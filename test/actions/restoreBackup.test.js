@@ -63,6 +63,7 @@ test("staging reports the backup's date and counts beside the current ones", asy
     createdAt: BACKUP_TIME,
     counts: { customers: 2, jobs: 2, quotes: 2, priceItems: 1, photos: 2 },
     currentCounts: { customers: 1, jobs: 1, quotes: 1, priceItems: 0, photos: 0 },
+    hasCurrentData: true,
     hasMissingFiles: false,
   });
 });

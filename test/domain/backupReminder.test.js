@@ -5,11 +5,11 @@ const CHANGED = { firstChangeSinceBackupAt: FIRST_OF_MARCH, backupReminderDismis
 const DISMISSED = { ...CHANGED, backupReminderDismissedAt: new Date(2026, 3, 1).getTime() };
 
 test.each([
-  ["without changes", { ...CHANGED, firstChangeSinceBackupAt: null }, new Date(2030, 0, 1), false],
-  ["29 days after the first change", CHANGED, new Date(2026, 2, 30, 23, 59), false],
-  ["30 days after the first change", CHANGED, new Date(2026, 2, 31, 0, 0), true],
-  ["29 days after a dismissal", DISMISSED, new Date(2026, 3, 30), false],
-  ["30 days after a dismissal", DISMISSED, new Date(2026, 4, 1), true],
-])("whether the reminder is due %s", (description, settings, now, isExpected) => {
-  expect(isBackupReminderDue(settings, now)).toBe(isExpected);
+  ["without changes", { ...CHANGED, firstChangeSinceBackupAt: null }, "2030-01-01", false],
+  ["29 days after the first change", CHANGED, "2026-03-30", false],
+  ["30 days after the first change", CHANGED, "2026-03-31", true],
+  ["29 days after a dismissal", DISMISSED, "2026-04-30", false],
+  ["30 days after a dismissal", DISMISSED, "2026-05-01", true],
+])("whether the reminder is due %s", (description, settings, today, isExpected) => {
+  expect(isBackupReminderDue(settings, today)).toBe(isExpected);
 });

@@ -1,0 +1,40 @@
+import { createBackup, createRawBackup, shareBackup } from "../../actions/createBackup";
+import { AlertModal } from "../../components/modals/AlertModal";
+import { recordBackup } from "../../db/backups";
+import { showToast } from "../../state/toasts";
+import { runWithProgress } from "./ProgressModal";
+
+/** No platform reports what happened in the share sheet, so the user says whether the file was saved. */
+async function shareUntilAnswered(app, showModal, backup) {
+  const { t } = app.format;
+  await shareBackup(app, backup.archivePath);
+  const answer = await showModal(AlertModal, {
+    icon: "shield-checkmark-outline",
+    title: t("backup.savedQuestion"),
+    message: backup.hasMissingFiles ? t("backup.exportMissingFiles") : t("backup.savedMessage"),
+    buttons: [
+      { label: t("backup.savedConfirm"), value: "saved" },
+      { label: t("backup.shareAgain"), value: "shareAgain", variant: "secondary" },
+      { label: t("common.notNow"), variant: "plain" },
+    ],
+  });
+  return answer === "shareAgain" ? shareUntilAnswered(app, showModal, backup) : answer === "saved";
+}
+
+export async function runExportFlow(app, showModal) {
+  const { t } = app.format;
+  const content = { icon: "archive-outline", title: t("backup.exporting") };
+  const backup = await runWithProgress(showModal, content, (taskOptions) => createBackup(app, taskOptions));
+  if (!backup || !(await shareUntilAnswered(app, showModal, backup))) return;
+  await recordBackup(app.db, backup.createdAt);
+  showToast(t("backup.saved"));
+}
+
+/** Shares the files of a data `directory` whose database cannot be opened. */
+export async function runRawExportFlow(app, showModal, directory) {
+  const content = { icon: "archive-outline", title: app.format.t("backup.exportingRaw") };
+  const backup = await runWithProgress(showModal, content, (taskOptions) =>
+    createRawBackup(app, directory, taskOptions),
+  );
+  if (backup) await shareBackup(app, backup.archivePath);
+}
