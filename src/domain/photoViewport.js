@@ -3,7 +3,7 @@
 
 import { clamp, getFitScale } from "./annotationGeometry";
 
-const MAX_ZOOM = 5;
+export const MAX_ZOOM = 5;
 const MAGNIFIER_MARGIN = 8;
 const FINGER_CLEARANCE = 48;
 

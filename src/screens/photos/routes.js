@@ -1,1 +1,3 @@
-export const photoRoutes = {};
+export const photoRoutes = {
+  PhotoEditor: () => require("./PhotoEditorScreen").PhotoEditorScreen,
+};

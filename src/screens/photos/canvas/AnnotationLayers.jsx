@@ -1,0 +1,27 @@
+import { createPicture, Picture } from "@shopify/react-native-skia";
+import { useDerivedValue } from "react-native-reanimated";
+import { drawShapes } from "../../../drawing/drawShapes";
+
+/** Draws the annotations in two pictures, so that a drag records only the dragged one on each frame. */
+export function AnnotationLayers({ canvasState, scene }) {
+  const { shapes, selectedId, drag } = canvasState;
+  const draggedId = useDerivedValue(() => drag.get()?.original?.id ?? null);
+
+  const restingPicture = useDerivedValue(() => {
+    const hiddenId = draggedId.get();
+    const restingShapes = shapes.get().filter((shape) => shape.id !== hiddenId);
+    return createPicture((canvas) => drawShapes(canvas, restingShapes, scene, hiddenId ?? selectedId.get()));
+  });
+
+  const draggedPicture = useDerivedValue(() => {
+    const shape = drag.get()?.shape;
+    return createPicture((canvas) => drawShapes(canvas, shape ? [shape] : [], scene, shape?.id));
+  });
+
+  return (
+    <>
+      <Picture picture={restingPicture} />
+      <Picture picture={draggedPicture} />
+    </>
+  );
+}

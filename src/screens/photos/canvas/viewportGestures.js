@@ -1,0 +1,28 @@
+import { Gesture } from "react-native-gesture-handler";
+import { panViewport, zoomViewport } from "../../../domain/photoViewport";
+
+/** Returns the pinch and the two-finger pan. Either one abandons what the first finger had started. */
+export function createViewportGestures({ viewport, drag, touchStart }, frame) {
+  function cancelSingleTouch() {
+    "worklet";
+    touchStart.set(null);
+    drag.set(null);
+  }
+
+  const pinch = Gesture.Pinch()
+    .withTestId("photoPinch")
+    .onStart(cancelSingleTouch)
+    .onChange((event) => {
+      viewport.set(zoomViewport(viewport.get(), event.scaleChange, { x: event.focalX, y: event.focalY }, frame));
+    });
+
+  const twoFingerPan = Gesture.Pan()
+    .minPointers(2)
+    .averageTouches(true)
+    .onStart(cancelSingleTouch)
+    .onChange((event) => {
+      viewport.set(panViewport(viewport.get(), { x: event.changeX, y: event.changeY }, frame));
+    });
+
+  return [pinch, twoFingerPan];
+}
