@@ -1,0 +1,42 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { useEffect } from "react";
+import { Platform } from "react-native";
+import useLatestCallback from "use-latest-callback";
+
+export const isDatePickerInline = Platform.OS === "ios";
+
+function InlineDatePicker({ value, minimumDate, locale, onChange }) {
+  return (
+    <DateTimePicker
+      mode="date"
+      display="inline"
+      value={value}
+      minimumDate={minimumDate}
+      locale={locale}
+      onValueChange={(event, date) => onChange(date)}
+    />
+  );
+}
+
+// The library's component would reopen the dialog whenever a callback's identity changes.
+function DialogDatePicker({ value, minimumDate, onChange, onDismiss }) {
+  const openDialog = useLatestCallback(() =>
+    DateTimePickerAndroid.open({
+      mode: "date",
+      value,
+      minimumDate,
+      onValueChange: (event, date) => onChange(date),
+      onDismiss,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss("date");
+  }, [openDialog]);
+
+  return null;
+}
+
+/** An inline calendar on iOS. On Android it opens the system dialog when it mounts, and renders nothing. */
+export const DatePicker = isDatePickerInline ? InlineDatePicker : DialogDatePicker;
