@@ -12,6 +12,7 @@ export function createFakeDevice(locale) {
     openSettingsCount: 0,
     isSplashHidden: false,
     getLocale: () => (typeof locale === "string" ? parseLanguageTag(locale) : locale),
+    getAppVersion: () => "1.0.0",
     async openSettings() {
       device.openSettingsCount += 1;
     },

@@ -1,4 +1,3 @@
-import { Buffer } from "node:buffer";
 import { randomUUID } from "node:crypto";
 import { Platform } from "react-native";
 import { createFakeClock } from "../../dev/fakes/clock";
@@ -6,6 +5,7 @@ import { createFakeDevice } from "../../dev/fakes/device";
 import { createFakeFilePicker } from "../../dev/fakes/filePicker";
 import { createFakeHaptics } from "../../dev/fakes/haptics";
 import { createFakeNotifications } from "../../dev/fakes/notifications";
+import { createFakePrinting } from "../../dev/fakes/printing";
 import { createFakeSharing } from "../../dev/fakes/sharing";
 import { PAGE_MARGINS } from "../../src/domain/pageLayout";
 import { createNodeFiles } from "./services/nodeFiles";
@@ -13,18 +13,6 @@ import { createNodeImages } from "./services/nodeImages";
 import { createNodeSqlite } from "./services/nodeSqlite";
 import { createTemporaryDirectory } from "./services/temporaryDirectories";
 import { testViews } from "./services/testViews";
-
-function createFakePrinting(files) {
-  const documents = [];
-  return {
-    documents,
-    async createPdf(html, path) {
-      await files.writeBytes(path, Buffer.from(`%PDF-1.4\n${html}`));
-      documents.push({ html, path });
-    },
-    pageMargins: Platform.OS === "ios" ? null : PAGE_MARGINS,
-  };
-}
 
 /**
  * Every service that the app receives, on real SQLite and real files. `deviceLocale` is a language tag or the object
@@ -46,7 +34,7 @@ export function createTestServices({
     device: createFakeDevice(deviceLocale),
     haptics: createFakeHaptics(),
     sqlite: createNodeSqlite(rootDirectory),
-    printing: createFakePrinting(files),
+    printing: createFakePrinting({ files, pageMargins: Platform.OS === "ios" ? null : PAGE_MARGINS }),
     sharing: createFakeSharing({ files, canTargetWhatsApp: Platform.OS === "android" }),
     notifications: createFakeNotifications(clock),
     images: createNodeImages(files),
