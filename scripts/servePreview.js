@@ -1,0 +1,19 @@
+// Exports the browser preview as static files and serves them on PORT, for Playwright.
+const { execFileSync } = require("node:child_process");
+const { createServer } = require("node:http");
+const path = require("node:path");
+const serveFiles = require("serve-handler");
+
+const previewRoot = path.join(__dirname, "..", "dev");
+const outputDirectory = path.join(previewRoot, "dist");
+
+execFileSync(
+  process.execPath,
+  [require.resolve("expo/bin/cli"), "export", "--platform", "web", "--no-minify", "--output-dir", outputDirectory],
+  { cwd: previewRoot, stdio: "inherit", env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
+);
+
+createServer((request, response) => serveFiles(request, response, { public: outputDirectory, etag: true })).listen(
+  Number(process.env.PORT),
+  "127.0.0.1",
+);
