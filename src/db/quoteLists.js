@@ -2,7 +2,7 @@ import { decodeQuote, QUOTE_CONTEXT_COLUMNS_SQL, QUOTE_TABLES_SQL } from "./quot
 import { buildSearchCondition } from "./search";
 
 const LIST_COLUMNS_SQL = `
-  quotes.id, number, revision, superseded, status, validUntil, currency, totalAmount, updatedAt, sentAt,
+  quotes.id, number, revision, superseded, status, validUntil, currency, totalAmount, unpricedLineCount, updatedAt,
   quotes.customerId, jobId, ${QUOTE_CONTEXT_COLUMNS_SQL}`;
 
 const SEARCH_KEY_SQL = "quotes.searchKey || ' ' || customers.searchKey || ' ' || coalesce(jobs.searchKey, '')";

@@ -1,1 +1,3 @@
-export const homeRoutes = {};
+export const homeRoutes = {
+  Home: () => require("./HomeScreen").HomeScreen,
+};

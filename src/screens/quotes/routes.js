@@ -1,1 +1,5 @@
-export const quoteRoutes = {};
+export const quoteRoutes = {
+  Quotes: () => require("./QuotesScreen").QuotesScreen,
+  RevisionComparison: () => require("./RevisionComparisonScreen").RevisionComparisonScreen,
+  Results: () => require("../results/ResultsScreen").ResultsScreen,
+};
