@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from "../domain/chunkedWork";
+
 // Awaiting a file does not always return to the event loop, so long work has to yield for taps and frames itself.
 const TIME_SLICE_MS = 30;
 
@@ -24,7 +26,7 @@ export function createProgressTracker({ signal, onProgress } = {}) {
         onProgress?.(percent);
       }
       if (performance.now() - sliceStart >= TIME_SLICE_MS) {
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await yieldToEventLoop();
         sliceStart = performance.now();
       }
       if (signal?.aborted) throw new Error(`Task aborted after ${completedBytes} of ${totalBytes} bytes`);

@@ -43,7 +43,13 @@ export async function commitStagingDirectory(services, { shouldPreserveCurrentDa
     await releasePreviousData(services);
     await files.move(DATA_DIRECTORY, shouldPreserveCurrentData ? UNREADABLE_DIRECTORY : REPLACED_DIRECTORY);
   }
-  await files.move(STAGING_DIRECTORY, DATA_DIRECTORY);
+  try {
+    await files.move(STAGING_DIRECTORY, DATA_DIRECTORY);
+  } catch (error) {
+    // Android copies when a rename fails, and a partial copy would pass for the committed data.
+    await files.remove(DATA_DIRECTORY);
+    throw error;
+  }
 }
 
 /** Clears what a finished or interrupted restore left. Call it once the current database has opened. */

@@ -4,8 +4,8 @@ import { listPreservedDirectories } from "../../src/db/dataDirectory";
 import { openDatabase } from "../../src/db/openDatabase";
 import { createBackupBytes, restoreBackupBytes } from "../support/backup/archives";
 import { createCompleteApp } from "../support/backup/completeData";
-import { createFaultInjector, FAULT_MODES } from "../support/backup/faultInjection";
-import { cloneServices, readStoredState } from "../support/backup/storedState";
+import { FAULT_MODES, runWithFault } from "../support/backup/faultInjection";
+import { cloneServices, readStateAfterRestart, readStoredState } from "../support/backup/storedState";
 import { createTestServices } from "../support/createTestServices";
 
 let current;
@@ -18,25 +18,7 @@ beforeAll(async () => {
   await current.services.files.writeBytes("storage/data/media/logo.png", Uint8Array.of(1, 2, 3));
 });
 
-/** Runs `work(app)` on a copy of `initialServices` with `fault`. Returns the steps taken and the copy's services. */
-async function runWithFault(initialServices, fault, work) {
-  const services = cloneServices(initialServices);
-  const injector = createFaultInjector(services);
-  const db = await openDatabase(injector.services).catch(() => undefined);
-  injector.arm(fault);
-  await work({ ...current, db, services: injector.services }).catch(() => {});
-  await injector.closeHandles();
-  return { services, steps: injector.steps };
-}
-
 const restore = (app) => restoreBackupBytes(app, backupBytes);
-
-async function readStateAfterRestart(services) {
-  const db = await openDatabase(services);
-  const state = await readStoredState({ db, services });
-  await db.close();
-  return state;
-}
 
 async function findDatabaseCopies({ files }, expectedBase64) {
   const directories = ["storage/data", ...(await listPreservedDirectories(files)).map(({ directory }) => directory)];
@@ -45,11 +27,11 @@ async function findDatabaseCopies({ files }, expectedBase64) {
 }
 
 test.each(FAULT_MODES)("a restore leaves the old or the new data when $mode at any step", async ({ isFatal }) => {
-  const { services, steps } = await runWithFault(current.services, null, restore);
+  const { services, steps } = await runWithFault(current, null, restore);
   const states = { old: await readStoredState(current), new: await readStateAfterRestart(services) };
   const outcomes = new Set();
   for (const [stepIndex, step] of steps.entries()) {
-    const run = await runWithFault(current.services, { stepIndex, isFatal }, restore);
+    const run = await runWithFault(current, { stepIndex, isFatal }, restore);
     const state = await readStateAfterRestart(run.services);
     outcomes.add(Object.keys(states).find((name) => isDeepStrictEqual(state, states[name])) ?? `mixed at ${step}`);
   }
@@ -57,32 +39,44 @@ test.each(FAULT_MODES)("a restore leaves the old or the new data when $mode at a
 });
 
 test.each(FAULT_MODES)("a restore never loses an unreadable database when $mode at any step", async ({ isFatal }) => {
-  const initialServices = createTestServices();
-  await initialServices.files.writeBytes("storage/data/tapeline.db", new Uint8Array(5000).fill(9));
-  const unreadableBase64 = await initialServices.files.readBase64("storage/data/tapeline.db");
-  const { steps } = await runWithFault(initialServices, null, restore);
+  const services = createTestServices();
+  await services.files.writeBytes("storage/data/tapeline.db", new Uint8Array(5000).fill(9));
+  const unreadableBase64 = await services.files.readBase64("storage/data/tapeline.db");
+  const { steps } = await runWithFault({ services }, null, restore);
   for (const [stepIndex, step] of steps.entries()) {
-    const { services } = await runWithFault(initialServices, { stepIndex, isFatal }, restore);
-    await readStateAfterRestart(services).catch(() => {});
-    expect([step, (await findDatabaseCopies(services, unreadableBase64)).length]).toEqual([step, 1]);
+    const run = await runWithFault({ services }, { stepIndex, isFatal }, restore);
+    await readStateAfterRestart(run.services).catch(() => {});
+    expect([step, (await findDatabaseCopies(run.services, unreadableBase64)).length]).toEqual([step, 1]);
   }
 });
 
 test("a restore succeeds after one that was killed at any step", async () => {
-  const { services, steps } = await runWithFault(current.services, null, restore);
+  const { services, steps } = await runWithFault(current, null, restore);
   const expectedState = await readStateAfterRestart(services);
   for (const stepIndex of steps.keys()) {
-    const run = await runWithFault(current.services, { stepIndex, isFatal: true }, restore);
+    const run = await runWithFault(current, { stepIndex, isFatal: true }, restore);
     const app = await restore({ services: run.services, db: await openDatabase(run.services) });
     expect(await readStoredState(app)).toEqual(expectedState);
     await app.db.close();
   }
 });
 
+test("a move that fails after copying part of the staged data leaves the old data", async () => {
+  const services = cloneServices(current.services);
+  const { move } = services.files;
+  services.files.move = async (fromPath, toPath) => {
+    if (fromPath !== "storage/staging") return move(fromPath, toPath);
+    await services.files.writeBytes(`${toPath}/tapeline.db`, await services.files.readBytes(`${fromPath}/tapeline.db`));
+    throw new Error("ENOSPC");
+  };
+  await expect(restore({ services, db: await openDatabase(services) })).rejects.toThrow("ENOSPC");
+  expect(await readStateAfterRestart(services)).toEqual(await readStoredState(current));
+});
+
 test("a backup leaves no partial archive when the disk fills at any step", async () => {
-  const { steps } = await runWithFault(current.services, null, createBackup);
+  const { steps } = await runWithFault(current, null, createBackup);
   for (const [stepIndex, step] of steps.slice(0, -1).entries()) {
-    const { services } = await runWithFault(current.services, { stepIndex, isFatal: false }, createBackup);
+    const { services } = await runWithFault(current, { stepIndex, isFatal: false }, createBackup);
     expect([step, await services.files.listDirectory("cache/temp")]).toEqual([step, []]);
   }
 });

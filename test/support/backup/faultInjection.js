@@ -1,3 +1,6 @@
+import { openDatabase } from "../../../src/db/openDatabase";
+import { cloneServices } from "./storedState";
+
 const UNWRAPPED_METHODS = ["getUri", "queueFile", "pickFile", "close"];
 const HANDLE_FACTORIES = ["openDatabase", "openReader", "openWriter"];
 
@@ -41,7 +44,12 @@ export function createFaultInjector(services) {
   }
 
   return {
-    services: { ...services, files: wrapMethods(services.files), sqlite: wrapMethods(services.sqlite) },
+    services: {
+      ...services,
+      files: wrapMethods(services.files),
+      sqlite: wrapMethods(services.sqlite),
+      images: { ...services.images, importImage: wrapMethod("importImage", services.images.importImage) },
+    },
     steps,
     arm(nextFault) {
       steps.length = 0;
@@ -58,3 +66,20 @@ export const FAULT_MODES = [
   { mode: "the disk fills", isFatal: false },
   { mode: "the app is killed", isFatal: true },
 ];
+
+/**
+ * Runs `work(app)` on a copy of the storage of `initialApp`, with `fault` armed, or with none if it is null.
+ * Returns the `steps` taken, the `error` that `work` rejected with, and the copy's `services`.
+ */
+export async function runWithFault(initialApp, fault, work) {
+  const services = cloneServices(initialApp.services);
+  const injector = createFaultInjector(services);
+  const db = initialApp.db && (await openDatabase(injector.services));
+  injector.arm(fault);
+  const error = await work({ ...initialApp, db, services: injector.services }).then(
+    () => null,
+    (reason) => reason,
+  );
+  await injector.closeHandles();
+  return { services, steps: injector.steps, error };
+}

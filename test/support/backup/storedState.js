@@ -1,4 +1,6 @@
 import { cpSync } from "node:fs";
+import { cleanUpStorage } from "../../../src/actions/cleanUpStorage";
+import { openDatabase } from "../../../src/db/openDatabase";
 import { DATA_DIRECTORY } from "../../../src/domain/storagePaths";
 import { createTestServices } from "../createTestServices";
 import { createTemporaryDirectory } from "../services/temporaryDirectories";
@@ -14,6 +16,16 @@ export async function readStoredState({ db, services: { files } }) {
     state.media[name] = await files.readBase64(`${DATA_DIRECTORY}/media/${name}`);
   }
   return JSON.parse(JSON.stringify(state));
+}
+
+/** Returns the stored state after the app has started again on a later day and cleaned up. */
+export async function readStateAfterRestart(services) {
+  const db = await openDatabase(services);
+  const laterServices = { ...services, clock: { getNow: () => new Date(2100, 0, 1) } };
+  await cleanUpStorage({ db, services: laterServices });
+  const state = await readStoredState({ db, services });
+  await db.close();
+  return state;
 }
 
 /** Returns services on a copy of the files of `services`, with sequential ids so that two runs give equal rows. */
