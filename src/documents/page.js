@@ -1,5 +1,5 @@
 import { createRawMarkup, html, quoteCssString } from "./markup";
-import { FONT_STACK, PAGE_STYLES, PRINT_COLORS } from "./pageStyles";
+import { FONT_STYLE, PAGE_STYLES, PRINT_COLORS } from "./pageStyles";
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";
 const MAX_FOOTER_NAME_LENGTH = 50;
@@ -20,7 +20,7 @@ function buildPageNumberContent(format) {
 
 /** Margin boxes repeat the footer on every page, so the footer at the end of the content is hidden in print. */
 function buildPageRule({ top, right, bottom, left }, footerText, format) {
-  const boxStyle = `font: 400 9pt ${FONT_STACK}; color: ${PRINT_COLORS.secondaryText};`;
+  const boxStyle = `${FONT_STYLE} font-size: 9pt; color: ${PRINT_COLORS.secondaryText};`;
   return `
 @page {
   size: A4;

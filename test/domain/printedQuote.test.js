@@ -3,9 +3,10 @@ import fc from "fast-check";
 import { roundMoney, sumDecimals } from "../../src/domain/decimal";
 import { calculatePrintedQuote } from "../../src/domain/printedQuote";
 import { calculateQuoteTotals } from "../../src/domain/quoteTotals";
+import quoteCases from "../fixtures/quoteTotals.json";
+import { createDecimalArbitrary } from "../support/decimalArbitraries";
 
 const NO_ADJUSTMENTS = { marginPct: "0", discountType: "pct", discountValue: "0", deliveryAmount: "0", vatPct: "0" };
-const CHECK_5 = { marginPct: "20", discountValue: "5", deliveryAmount: "500", vatPct: "20" };
 
 const createLine = (quantity, unitPrice, wastePct = "0") => ({ quantity, unitPrice, wastePct });
 const createSection = (description) => ({ kind: "section", description });
@@ -13,75 +14,18 @@ const printQuote = (lines, fields) => calculatePrintedQuote({ ...NO_ADJUSTMENTS,
 const listRows = (sections) => sections.flatMap((section) => section.rows);
 const listAmounts = (sections) => listRows(sections).map((row) => row.amount.toFixed(2));
 
-test.each([
-  {
-    title: "acceptance check 5",
-    lines: [createLine("9", "1000", "10")],
-    fields: CHECK_5,
-    expected: { amounts: ["11880.00"], subtotal: "11880.00", rounding: "0.00", total: "14143.20" },
-  },
-  {
-    title: "the quote in the design pictures",
-    lines: [createLine("9", "1000", "10"), createLine("5", "420", "5"), createLine("6", "350")],
-    fields: CHECK_5,
-    expected: {
-      amounts: ["11880.00", "2646.00", "2520.00"],
-      subtotal: "17046.00",
-      rounding: "0.00",
-      total: "20032.44",
-    },
-  },
-  {
-    title: "a half cent rounds up",
-    lines: [createLine("1.5", "10.03")],
-    expected: { amounts: ["15.05"], subtotal: "15.05", rounding: "0.00", total: "15.05" },
-  },
-  {
-    title: "printed amounts exceed the exact total",
-    lines: [createLine("1.5", "33.33"), createLine("1.5", "33.33")],
-    expected: { amounts: ["50.00", "50.00"], subtotal: "100.00", rounding: "-0.01", total: "99.99" },
-  },
-  {
-    title: "VAT applies after an amount discount",
-    lines: [createLine("3", "45")],
-    fields: { discountType: "amount", discountValue: "60", vatPct: "21" },
-    expected: { amounts: ["135.00"], subtotal: "135.00", rounding: "0.00", total: "90.75" },
-  },
-  {
-    title: "a discount stops at zero and delivery is still charged",
-    lines: [createLine("2", "50")],
-    fields: { discountType: "amount", discountValue: "500", deliveryAmount: "40", vatPct: "20" },
-    expected: { amounts: ["100.00"], subtotal: "100.00", rounding: "0.00", total: "48.00" },
-  },
-  {
-    title: "a zero price is a price",
-    lines: [createLine("1", "0"), createLine("2.64", "1875.5", "12")],
-    fields: { marginPct: "17.5", discountValue: "2.5", vatPct: "8.1" },
-    expected: { amounts: ["0.00", "6515.94"], subtotal: "6515.94", rounding: "-0.01", total: "6867.63" },
-  },
-  {
-    title: "a thirteen-digit total stays exact",
-    lines: [createLine("9999.999", "98765432.1", "7.5")],
-    fields: { marginPct: "33", discountValue: "0.5", deliveryAmount: "1500000", vatPct: "11" },
-    expected: {
-      amounts: ["1412098624239.87"],
-      subtotal: "1412098624239.87",
-      rounding: "0.01",
-      total: "1559593990541.73",
-    },
-  },
-])("printed figures: $title", ({ lines, fields, expected }) => {
-  const printed = printQuote(lines, fields);
+test.each(quoteCases)("printed figures: $title", ({ quote, expected, expectedPrinted }) => {
+  const printed = calculatePrintedQuote(quote);
   expect({
     amounts: listAmounts(printed.sections),
     subtotal: printed.subtotal.toFixed(2),
     rounding: printed.roundingAmount.toFixed(2),
     total: printed.totalAmount.toFixed(2),
-  }).toEqual(expected);
+  }).toEqual({ ...expectedPrinted, total: expected.totalAmount });
 });
 
 test("a unit price includes waste and margin", () => {
-  const printed = printQuote([createLine("9", "1000", "10")], CHECK_5);
+  const printed = printQuote([createLine("9", "1000", "10")], { marginPct: "20" });
   expect(printed.sections[0].rows[0].unitPrice.toFixed(2)).toBe("1320.00");
 });
 
@@ -121,14 +65,10 @@ test("an optional line is priced with the margin, outside the total", () => {
 });
 
 describe("for any quote", () => {
-  const decimal = (max, decimalCount) =>
-    fc
-      .integer({ min: 0, max: max * 10 ** decimalCount })
-      .map((value) => new Big(`${value}e-${decimalCount}`).toFixed());
   const itemLine = fc.record({
-    quantity: decimal(5000, 3),
-    unitPrice: decimal(100000, 4),
-    wastePct: decimal(1000, 1),
+    quantity: createDecimalArbitrary(5000, 3),
+    unitPrice: createDecimalArbitrary(100000, 4),
+    wastePct: createDecimalArbitrary(1000, 1),
     isOptional: fc.boolean(),
   });
   const quotes = fc.record({
@@ -136,13 +76,13 @@ describe("for any quote", () => {
       maxLength: 30,
       size: "max",
     }),
-    marginPct: decimal(1000, 2),
+    marginPct: createDecimalArbitrary(1000, 2),
     discountType: fc.constantFrom("pct", "amount"),
-    discountValue: decimal(100, 3),
-    deliveryAmount: decimal(10000, 3),
-    vatPct: decimal(100, 2),
+    discountValue: createDecimalArbitrary(100, 3),
+    deliveryAmount: createDecimalArbitrary(10000, 3),
+    vatPct: createDecimalArbitrary(100, 2),
     depositType: fc.constantFrom("pct", "amount"),
-    depositValue: decimal(100, 2).filter((value) => value !== "0"),
+    depositValue: createDecimalArbitrary(100, 2).filter((value) => value !== "0"),
   });
 
   function assertProperty(predicate) {

@@ -1,1 +1,4 @@
-export const documentRoutes = {};
+export const documentRoutes = {
+  QuotePreview: () => require("./QuotePreviewScreen").QuotePreviewScreen,
+  WorkshopSheet: () => require("./WorkshopSheetScreen").WorkshopSheetScreen,
+};

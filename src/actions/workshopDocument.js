@@ -1,0 +1,31 @@
+import { getCustomer } from "../db/customers";
+import { getJob } from "../db/jobs";
+import { listJobMeasurements } from "../db/measurements";
+import { listJobPhotos } from "../db/photos";
+import { getSettings } from "../db/settings";
+import { findCurrentJobQuote, listLineQuantities } from "../db/workshopQuote";
+import { getPrintedCompany } from "../documents/snapshot";
+import { buildWorkshopDocument } from "../documents/workshop/workshopDocument";
+import { AppError } from "../domain/appError";
+import { loadPrintEnvironment, readImageUri, renderDocumentPhotos } from "./documentAssets";
+
+/** Returns `{ html, title, fileName, message }`, or null if the job has no measurement, photo or material. */
+export async function createWorkshopDocument(app, jobId, progressOptions) {
+  const { db, format } = app;
+  const job = await getJob(db, jobId);
+  if (!job) throw new AppError("quoteErrors.jobMissing");
+  const company = getPrintedCompany(await getSettings(db));
+  const quote = await findCurrentJobQuote(db, jobId);
+  const source = {
+    company,
+    logoUri: await readImageUri(app, company.logoPath),
+    customer: await getCustomer(db, job.customerId),
+    job,
+    measurements: await listJobMeasurements(db, jobId),
+    quote,
+    lines: quote ? await listLineQuantities(db, quote.id) : [],
+    photos: await renderDocumentPhotos(app, await listJobPhotos(db, jobId), { ...progressOptions, format }),
+    now: db.getNow(),
+  };
+  return buildWorkshopDocument(source, { ...(await loadPrintEnvironment(app)), format });
+}

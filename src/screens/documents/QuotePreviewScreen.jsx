@@ -1,0 +1,30 @@
+import { createQuoteDocument } from "../../actions/quoteDocument";
+import { Banner } from "../../components/Banner";
+import { Header } from "../../components/Header";
+import { getQuote } from "../../db/quotes";
+import { formatQuoteNumber } from "../../domain/quoteNumber";
+import { useFormat } from "../../state/appContext";
+import { useDatabaseQuery } from "../../state/useDatabaseQuery";
+import { DocumentScreen } from "./DocumentScreen";
+import { useDocumentQuery } from "./useDocumentQuery";
+import { useQuoteSharing } from "./useQuoteSharing";
+
+export function QuotePreviewScreen({ route }) {
+  const { quoteId } = route.params;
+  const { t } = useFormat();
+  const { data: quote } = useDatabaseQuery(getQuote, quoteId);
+  const query = useDocumentQuery(createQuoteDocument, quoteId);
+  const { sendToWhatsApp, shareElsewhere } = useQuoteSharing(quoteId);
+
+  const header = (
+    <Header title={quote ? formatQuoteNumber(quote) : t("documents.quoteTitle")} subtitle={quote?.customerName}>
+      {/*CHIP*/}
+    </Header>
+  );
+  return (
+    <DocumentScreen header={header} query={query} onSendToWhatsApp={sendToWhatsApp} onShareElsewhere={shareElsewhere}>
+      {quote?.superseded && <Banner tone="warning" message={t("sharing.superseded")} />}
+      {query.data?.hasMissingImage && <Banner tone="warning" message={t("sharing.missingImage")} />}
+    </DocumentScreen>
+  );
+}

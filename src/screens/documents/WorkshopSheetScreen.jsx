@@ -1,0 +1,47 @@
+import { createPdfFile, openShareSheet, sendPdfToWhatsApp } from "../../actions/shareDocument";
+import { createWorkshopDocument } from "../../actions/workshopDocument";
+import { EmptyState } from "../../components/EmptyState";
+import { Header } from "../../components/Header";
+import { Screen } from "../../components/Screen";
+import { useApp } from "../../state/appContext";
+import { useAction } from "../../state/useAction";
+import { DocumentScreen } from "./DocumentScreen";
+import { useRunWithProgress } from "./ProgressModal";
+import { useDocumentQuery } from "./useDocumentQuery";
+
+export function WorkshopSheetScreen({ navigation, route }) {
+  const { jobId } = route.params;
+  const app = useApp();
+  const { t } = app.format;
+  const query = useDocumentQuery(createWorkshopDocument, jobId);
+  const runWithProgress = useRunWithProgress();
+
+  // The sheet shows waste and is for the workshop, so the customer is never its recipient.
+  const [shareDocument] = useAction(async (handOff) => {
+    const path = await runWithProgress(() => createPdfFile(app, query.data));
+    if (path) await handOff(app, { ...query.data, path, phone: null });
+  });
+
+  const header = <Header title={t("workshop.title")} subtitle={t("workshop.subtitle")} />;
+  if (query.data === null) {
+    const addMeasurement = () => navigation.navigate("MeasurementEditor", { jobId });
+    return (
+      <Screen header={header}>
+        <EmptyState
+          icon="construct-outline"
+          title={t("workshop.emptyTitle")}
+          message={t("workshop.emptyMessage")}
+          action={{ icon: "add", label: t("workshop.addMeasurement"), onPress: addMeasurement }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <DocumentScreen
+      header={header}
+      query={query}
+      onSendToWhatsApp={() => shareDocument(sendPdfToWhatsApp)}
+      onShareElsewhere={() => shareDocument(openShareSheet)}
+    />
+  );
+}
