@@ -46,8 +46,7 @@ export async function resolveCustomerId(tx, selection) {
 }
 
 export async function getCustomer(db, id) {
-  const row = await db.getFirst(`SELECT ${COLUMNS} FROM customers WHERE id = ?`, [id]);
-  return row ? decodeCustomer(row) : null;
+  return decodeCustomer(await db.getFirst(`SELECT ${COLUMNS} FROM customers WHERE id = ?`, [id]));
 }
 
 /** One page in name order. `query` also matches a customer's jobs, so a number plate finds its owner. */
@@ -83,4 +82,21 @@ export async function listCustomersByPhoneSuffix(db, phone) {
   if (phoneKey === "") return [];
   const rows = await db.getAll(`SELECT ${COLUMNS} FROM customers WHERE phoneKey = ?`, [phoneKey]);
   return rows.map(decodeCustomer);
+}
+
+/** Returns `{ quoteCount, jobCount, measurementCount, photoCount }`. The revisions of a quote count as one. */
+export function countCustomerRecords(db, id) {
+  return db.getFirst(
+    `SELECT
+      (SELECT COUNT(DISTINCT number) FROM quotes WHERE customerId = ?) AS quoteCount,
+      (SELECT COUNT(*) FROM jobs WHERE customerId = ?) AS jobCount,
+      (SELECT COUNT(*) FROM jobs JOIN measurements ON jobId = jobs.id WHERE customerId = ?) AS measurementCount,
+      (SELECT COUNT(*) FROM jobs JOIN photos ON jobId = jobs.id WHERE customerId = ?) AS photoCount`,
+    [id, id, id, id],
+  );
+}
+
+/** Cascades to jobs, measurements and photos. A foreign key refuses it while the customer has a quote. */
+export async function deleteCustomerRow(db, id) {
+  await db.run("DELETE FROM customers WHERE id = ?", [id]);
 }

@@ -24,8 +24,8 @@ export async function updateJob(db, id, fields) {
   await updateRow(db, "jobs", id, buildJobRow(fields));
 }
 
-export async function getJob(db, id) {
-  return (await db.getFirst(`${SELECT_JOBS} WHERE jobs.id = ?`, [id])) ?? null;
+export function getJob(db, id) {
+  return db.getFirst(`${SELECT_JOBS} WHERE jobs.id = ?`, [id]);
 }
 
 export function listCustomerJobs(db, customerId) {
@@ -46,4 +46,20 @@ export function listJobs(db, { customerId, query = "", after, limit }) {
     params.push(after.createdAt, after.id);
   }
   return db.getAll(`${SELECT_JOBS} WHERE ${conditions.join(" AND ")} ${NEWEST_FIRST} LIMIT ?`, [...params, limit]);
+}
+
+/** Returns `{ quoteCount, measurementCount, photoCount }`. The revisions of a quote count as one. */
+export function countJobRecords(db, id) {
+  return db.getFirst(
+    `SELECT
+      (SELECT COUNT(DISTINCT number) FROM quotes WHERE jobId = ?) AS quoteCount,
+      (SELECT COUNT(*) FROM measurements WHERE jobId = ?) AS measurementCount,
+      (SELECT COUNT(*) FROM photos WHERE jobId = ?) AS photoCount`,
+    [id, id, id],
+  );
+}
+
+/** Cascades to measurements and photos. A foreign key refuses it while the job has a quote. */
+export async function deleteJobRow(db, id) {
+  await db.run("DELETE FROM jobs WHERE id = ?", [id]);
 }

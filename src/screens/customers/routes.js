@@ -1,1 +1,5 @@
-export const customerRoutes = {};
+export const customerRoutes = {
+  Customers: () => require("./CustomersScreen").CustomersScreen,
+  Customer: () => require("./CustomerScreen").CustomerScreen,
+  CustomerEditor: () => require("./CustomerEditorScreen").CustomerEditorScreen,
+};

@@ -1,1 +1,3 @@
-export const jobRoutes = {};
+export const jobRoutes = {
+  Job: () => require("./JobScreen").JobScreen,
+};

@@ -1,1 +1,3 @@
-export const setupRoutes = {};
+export const setupRoutes = {
+  Setup: () => require("./SetupScreen").SetupScreen,
+};

@@ -1,0 +1,99 @@
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { SearchField } from "../../components/fields/SearchField";
+import { TextField } from "../../components/fields/TextField";
+import { Sheet } from "../../components/modals/Sheet";
+import { PagedList } from "../../components/PagedList";
+import { listCustomers } from "../../db/customers";
+import { MAX_NAME_LENGTH } from "../../domain/limits";
+import { useFormat } from "../../state/appContext";
+import { useAction } from "../../state/useAction";
+import { usePagedQuery } from "../../state/usePagedQuery";
+import { spacing } from "../../theme/tokens";
+import { useLayout } from "../../theme/useLayout";
+import { CustomerRow } from "./CustomerRow";
+import { DuplicatePhoneBanner } from "./DuplicatePhoneBanner";
+
+/**
+ * One field searches the customers and names a new one. Awaits `onSelect({ customerId } | { newCustomer })` and closes
+ * with its result, or stays open if it throws.
+ */
+export function CustomerPickerModal({ title, onSelect, onClose }) {
+  const { t } = useFormat();
+  const { isStacked } = useLayout();
+  const [searchText, setSearchText] = useState("");
+  const [phone, setPhone] = useState("");
+  const phoneInput = useRef(null);
+  const name = searchText.trim();
+  const query = usePagedQuery(listCustomers, { query: name });
+
+  const [select, isSelecting] = useAction(async (selection) => onClose(await onSelect(selection)));
+  const selectExisting = (customer) => select({ customerId: customer.id });
+  const selectNew = () => select({ newCustomer: { name, phone: phone.trim() } });
+
+  const nameField = (
+    <SearchField
+      label={t("customers.pickerName")}
+      type="name"
+      autoFocus
+      returnKeyType="next"
+      submitBehavior="submit"
+      onSearch={setSearchText}
+      onSubmitEditing={() => phoneInput.current?.focus()}
+    />
+  );
+
+  const newCustomerFields = name !== "" && (
+    <>
+      {!isSelecting && (
+        <DuplicatePhoneBanner phone={phone} actionLabel={t("customer.useExisting")} onSelect={selectExisting} />
+      )}
+      <View style={[styles.newCustomer, !isStacked && styles.sideBySide]}>
+        <TextField
+          ref={phoneInput}
+          label={t("customers.pickerPhone")}
+          type="phone"
+          value={phone}
+          maxLength={MAX_NAME_LENGTH}
+          returnKeyType="done"
+          onChangeText={setPhone}
+          onSubmitEditing={selectNew}
+          style={!isStacked && styles.phone}
+        />
+        <Button label={t("customers.add")} onPress={selectNew} />
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={title ?? t("customers.pickerTitle")}
+      isTall
+      isScrollable={false}
+      hasUnsavedChanges={name !== "" && phone !== ""}
+      toolbar={nameField}
+      footer={newCustomerFields}
+      onClose={onClose}
+    >
+      <PagedList
+        query={query}
+        renderRow={(customer) => <CustomerRow customer={customer} onPress={() => selectExisting(customer)} />}
+        emptyState={
+          <EmptyState
+            icon="person-add-outline"
+            isCompact
+            message={name ? t("customers.pickerNew", { name }) : t("customers.pickerEmpty")}
+          />
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  newCustomer: { gap: spacing.sm },
+  sideBySide: { flexDirection: "row", alignItems: "flex-end" },
+  phone: { flex: 1 },
+});
