@@ -1,8 +1,8 @@
 import { createBackup, createRawBackup, shareBackup } from "../../actions/createBackup";
 import { AlertModal } from "../../components/modals/AlertModal";
+import { runWithProgress } from "../../components/modals/ProgressModal";
 import { recordBackup } from "../../db/backups";
 import { showToast } from "../../state/toasts";
-import { runWithProgress } from "./ProgressModal";
 
 /** No platform reports what happened in the share sheet, so the user says whether the file was saved. */
 async function shareUntilAnswered(app, showModal, backup) {
@@ -23,7 +23,7 @@ async function shareUntilAnswered(app, showModal, backup) {
 
 export async function runExportFlow(app, showModal) {
   const { t } = app.format;
-  const content = { icon: "archive-outline", title: t("backup.exporting") };
+  const content = { icon: "archive-outline", title: t("backup.exporting"), message: t("backup.progressHint") };
   const backup = await runWithProgress(showModal, content, (taskOptions) => createBackup(app, taskOptions));
   if (!backup || !(await shareUntilAnswered(app, showModal, backup))) return;
   await recordBackup(app.db, backup.createdAt);
@@ -32,7 +32,8 @@ export async function runExportFlow(app, showModal) {
 
 /** Shares the files of a data `directory` whose database cannot be opened. */
 export async function runRawExportFlow(app, showModal, directory) {
-  const content = { icon: "archive-outline", title: app.format.t("backup.exportingRaw") };
+  const { t } = app.format;
+  const content = { icon: "archive-outline", title: t("backup.exportingRaw"), message: t("backup.progressHint") };
   const backup = await runWithProgress(showModal, content, (taskOptions) =>
     createRawBackup(app, directory, taskOptions),
   );

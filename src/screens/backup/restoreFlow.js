@@ -1,8 +1,8 @@
 import { commitRestore, discardStagedRestore, pickBackupFile, stageRestore } from "../../actions/restoreBackup";
 import { AlertModal } from "../../components/modals/AlertModal";
+import { runWithProgress } from "../../components/modals/ProgressModal";
 import { AppError, isStorageFullError } from "../../domain/appError";
 import { showToast } from "../../state/toasts";
-import { runWithProgress } from "./ProgressModal";
 import { RestorePreviewModal } from "./RestorePreviewModal";
 
 const BYTES_PER_MEGABYTE = 1_000_000;
@@ -33,7 +33,8 @@ function describeRefusal(error, pickedFile, { t, formatDecimal }) {
 async function pickAndStageRestore(app, showModal) {
   const pickedFile = await pickBackupFile(app);
   if (!pickedFile) return null;
-  const content = { icon: "search-outline", title: app.format.t("backup.checking") };
+  const { t } = app.format;
+  const content = { icon: "search-outline", title: t("backup.checking"), message: t("backup.progressHint") };
   try {
     return await runWithProgress(showModal, content, (taskOptions) => stageRestore(app, pickedFile, taskOptions));
   } catch (error) {

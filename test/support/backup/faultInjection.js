@@ -83,3 +83,12 @@ export async function runWithFault(initialApp, fault, work) {
   await injector.closeHandles();
   return { services, steps: injector.steps, error };
 }
+
+/** Holds every `files.openReader` call, as a slow disk would, until the returned function is called. */
+export function pauseReads(files) {
+  const { openReader } = files;
+  let resumeReads;
+  const resumption = new Promise((resolve) => (resumeReads = resolve));
+  files.openReader = (path) => resumption.then(() => openReader(path));
+  return resumeReads;
+}
