@@ -1,6 +1,7 @@
 import { createQuoteDocument } from "../../actions/quoteDocument";
 import { Banner } from "../../components/Banner";
 import { Header } from "../../components/Header";
+import { QuoteStatusChip } from "../../components/QuoteStatusChip";
 import { getQuote } from "../../db/quotes";
 import { formatQuoteNumber } from "../../domain/quoteNumber";
 import { useFormat } from "../../state/appContext";
@@ -18,7 +19,7 @@ export function QuotePreviewScreen({ route }) {
 
   const header = (
     <Header title={quote ? formatQuoteNumber(quote) : t("documents.quoteTitle")} subtitle={quote?.customerName}>
-      {/*CHIP*/}
+      {quote && <QuoteStatusChip quote={quote} />}
     </Header>
   );
   return (
