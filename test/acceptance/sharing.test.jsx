@@ -9,7 +9,7 @@ import { getDocumentText } from "../support/documentText";
 import { createDraftFixture, GLASS_LINE } from "../support/quoteFixtures";
 import { openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { doubleTap, tap } from "../support/user";
+import { doubleTap, tap, waitUntilIdle } from "../support/user";
 
 const isAndroid = Platform.OS === "android";
 const CHECK_5_QUOTE = {
@@ -117,10 +117,13 @@ describe("the hand-off", () => {
 
   test("does not happen after a slow PDF is cancelled", async () => {
     const { sharing, printing } = await openPreview();
-    jest.spyOn(printing, "createPdf").mockReturnValue(new Promise(() => {}));
+    let finishPrinting;
+    jest.spyOn(printing, "createPdf").mockReturnValue(new Promise((resolve) => (finishPrinting = resolve)));
     await tap("Share to WhatsApp");
     await screen.findByText("Preparing the PDF");
     await tap("Cancel");
+    finishPrinting();
+    await waitUntilIdle();
     expect([sharing.shares, screen.queryByText("Preparing the PDF")]).toEqual([[], null]);
   });
 });

@@ -6,8 +6,8 @@ import { Screen } from "../../components/Screen";
 import { useApp } from "../../state/appContext";
 import { useAction } from "../../state/useAction";
 import { DocumentScreen } from "./DocumentScreen";
-import { useRunWithProgress } from "./ProgressModal";
 import { useDocumentQuery } from "./useDocumentQuery";
+import { useRunWithProgress } from "./useRunWithProgress";
 
 export function WorkshopSheetScreen({ navigation, route }) {
   const { jobId } = route.params;

@@ -8,7 +8,7 @@ import { toCalendarDate } from "../../domain/calendarDate";
 import { useApp } from "../../state/appContext";
 import { showToast } from "../../state/toasts";
 import { useAction } from "../../state/useAction";
-import { useRunWithProgress } from "./ProgressModal";
+import { useRunWithProgress } from "./useRunWithProgress";
 import { useSharingDialogs } from "./useSharingDialogs";
 
 /** Returns the quote's send actions, each with its dialogs and error handling. Flush pending edits before one. */
