@@ -8,7 +8,7 @@ export const DATABASE_NAME = "tapeline.db";
 // fflate keeps a record of each entry until the archive ends, so the count bounds the writer's memory.
 export const MAX_ENTRY_COUNT = 100_000;
 
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 1;
 const MAX_DATE_MS = 8.64e15;
 
 const manifestSchema = z.object({
