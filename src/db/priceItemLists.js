@@ -3,6 +3,7 @@ import { decodePriceItem } from "./priceItems";
 import { buildSearchCondition } from "./search";
 
 const RECENT_ITEM_LIMIT = 5;
+const BULK_PAGE_SIZE = 1000;
 
 const IS_ACTIVE = { sql: "active = 1", params: [] };
 const IS_INACTIVE = { sql: "active = 0", params: [] };
@@ -106,4 +107,23 @@ export function countPriceItems(db, currency) {
        (SELECT count(*) FROM priceItems WHERE active = 0) AS inactive`,
     [currency],
   );
+}
+
+/** Returns the `{ id, kind }` of every item that listPriceItems would page through. */
+export function listPriceItemKeys(db, criteria) {
+  const { sql, params } = joinConditions(buildFilterConditions(criteria));
+  return db.getAll(`SELECT id, kind FROM priceItems WHERE ${sql}`, params);
+}
+
+/** Returns the active items and then the inactive ones, read in pages so that no single result blocks the UI. */
+export async function listAllPriceItems(db) {
+  const items = [];
+  for (const filter of ["active", "inactive"]) {
+    let page = [];
+    do {
+      page = await listPriceItems(db, { filter, after: page.at(-1), limit: BULK_PAGE_SIZE });
+      items.push(...page);
+    } while (page.length === BULK_PAGE_SIZE);
+  }
+  return items;
 }

@@ -60,3 +60,22 @@ export async function changePriceCurrency(db, { from, to, shouldKeepNumbers }) {
     await db.run("UPDATE priceItems SET unitPrice = NULL, currency = NULL WHERE currency = ?", [from]);
   }
 }
+
+/** Writes the price, kind, waste, minimum and active flag of whole `items` in one statement. */
+export async function updatePriceItems(db, items) {
+  await db.run(
+    `UPDATE priceItems SET
+       unitPrice = item.value ->> 'unitPrice', currency = item.value ->> 'currency', kind = item.value ->> 'kind',
+       wastePct = item.value ->> 'wastePct', minimumQuantity = item.value ->> 'minimumQuantity',
+       active = item.value ->> 'active'
+     FROM json_each(?) AS item WHERE priceItems.id = item.value ->> 'id'`,
+    [JSON.stringify(items)],
+  );
+}
+
+export async function getPriceItems(db, ids) {
+  const rows = await db.getAll("SELECT * FROM priceItems WHERE id IN (SELECT value FROM json_each(?))", [
+    JSON.stringify(ids),
+  ]);
+  return rows.map(decodePriceItem);
+}

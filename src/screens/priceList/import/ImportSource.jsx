@@ -1,0 +1,106 @@
+import { StyleSheet, View } from "react-native";
+import { Banner } from "../../../components/Banner";
+import { CardList } from "../../../components/Card";
+import { Chip } from "../../../components/Chip";
+import { IconTile } from "../../../components/IconTile";
+import { useShowMenu } from "../../../components/modals/MenuModal";
+import { useShowModal } from "../../../components/modals/ModalProvider";
+import { Row } from "../../../components/Row";
+import { getColumnTitle, PRICE_FILE_FIELDS } from "../../../domain/priceSheet";
+import { useFormat } from "../../../state/appContext";
+import { spacing } from "../../../theme/tokens";
+import { ColumnsModal } from "./ColumnsModal";
+
+// A short file in a Windows code page holds too little text for reliable detection, so the user can name it.
+const ENCODINGS = {
+  turkish: "windows-1254",
+  western: "windows-1252",
+  central: "windows-1250",
+  cyrillic: "windows-1251",
+  unicode: "utf-8",
+};
+
+/** The file, its sheet or encoding, and its columns, each with a way to change it. `priceImport` is usePriceImport. */
+export function ImportSource({ priceImport }) {
+  const { t, formatDecimal } = useFormat();
+  const showModal = useShowModal();
+  const showMenu = useShowMenu();
+  const { file, sheet, columns } = priceImport.source;
+  const { missingFields } = priceImport.preview;
+  const describeRowCount = ({ rows }) =>
+    t("priceImport.rowCount", { count: rows.length, number: formatDecimal(rows.length) });
+
+  async function chooseColumns() {
+    const nextColumns = await showModal(ColumnsModal, { sheet, initialColumns: columns });
+    if (nextColumns && nextColumns !== columns) priceImport.changeColumns(nextColumns);
+  }
+
+  function chooseSheet() {
+    const items = file.sheets.map((option, index) => ({
+      icon: "grid-outline",
+      label: option.name,
+      subtitle: describeRowCount(option),
+      onPress: () => priceImport.changeSheet(index),
+    }));
+    showMenu({ title: t("priceImport.sheet"), items });
+  }
+
+  function chooseEncoding() {
+    const items = Object.entries(ENCODINGS).map(([name, encoding]) => ({
+      icon: "text-outline",
+      label: t(`priceImport.encodings.${name}`),
+      onPress: () => priceImport.changeEncoding(encoding),
+    }));
+    showMenu({ title: t("priceImport.encoding"), subtitle: t("priceImport.encodingHint"), items });
+  }
+
+  const isEncodingCertain = file.encoding === null || /^(UTF|ASCII)/.test(file.encoding);
+  return (
+    <>
+      <CardList>
+        <Row
+          title={file.name}
+          subtitle={describeRowCount(sheet)}
+          leading={<IconTile icon="document-text-outline" tone="success" />}
+          hasChevron
+          aria-label={t("priceImport.replaceFile", { name: file.name })}
+          onPress={priceImport.chooseFile}
+        />
+        {file.sheets.length > 1 && (
+          <Row title={t("priceImport.sheet")} subtitle={sheet.name} hasChevron onPress={chooseSheet} />
+        )}
+        <Row title={t("priceImport.columns")} hasChevron onPress={chooseColumns}>
+          <View style={styles.chips}>
+            {PRICE_FILE_FIELDS.filter((field) => field in columns).map((field) => (
+              <Chip
+                key={field}
+                label={`${t(`priceFile.columns.${field}`)}: ${getColumnTitle(sheet, columns[field])}`}
+                style={styles.chip}
+              />
+            ))}
+          </View>
+        </Row>
+        {!isEncodingCertain && (
+          <Row
+            title={t("priceImport.encoding")}
+            subtitle={t("priceImport.encodingHint")}
+            hasChevron
+            onPress={chooseEncoding}
+          />
+        )}
+      </CardList>
+      {missingFields.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t(`priceImport.missingColumns.${missingFields[0]}`)}
+          actions={[{ label: t("priceImport.chooseColumns"), onPress: chooseColumns }]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs, marginTop: spacing.xs },
+  chip: { maxWidth: "100%" },
+});
