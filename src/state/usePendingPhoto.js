@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
+import useLatestCallback from "use-latest-callback";
 import { useApp, useSettings } from "./appContext";
 import { showErrorToast, showToast } from "./toasts";
 
@@ -9,7 +10,7 @@ export function usePendingPhoto() {
   const navigation = useNavigation();
   const hasPendingTarget = useSettings((settings) => settings.pendingPhotoJobId !== null);
 
-  const recoverPhoto = useEffectEvent(async () => {
+  const recoverPhoto = useLatestCallback(async () => {
     if (!hasPendingTarget) return;
     try {
       // Required here, so that an ordinary start evaluates no photo code.
@@ -24,5 +25,5 @@ export function usePendingPhoto() {
 
   useEffect(() => {
     recoverPhoto();
-  }, []);
+  }, [recoverPhoto]);
 }

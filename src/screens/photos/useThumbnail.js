@@ -1,4 +1,5 @@
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 import { renderThumbnail } from "../../actions/renderPhoto";
 import { getStoragePath } from "../../domain/storagePaths";
 import { useApp } from "../../state/appContext";
@@ -11,7 +12,10 @@ export function useThumbnail(annotatedPhoto) {
   const hasAnnotations = annotations.length > 0;
   // Every database write reloads `annotatedPhoto` as a new object, so it is compared by value.
   const contentKey = JSON.stringify([annotatedPhoto, app.format.locale]);
-  const render = useEffectEvent(async () => ({ photoId: photo.id, uri: await renderThumbnail(app, annotatedPhoto) }));
+  const render = useLatestCallback(async () => ({
+    photoId: photo.id,
+    uri: await renderThumbnail(app, annotatedPhoto),
+  }));
 
   useEffect(() => {
     if (!hasAnnotations) return undefined;
@@ -23,7 +27,7 @@ export function useThumbnail(annotatedPhoto) {
     return () => {
       isCurrent = false;
     };
-  }, [contentKey, hasAnnotations]);
+  }, [contentKey, hasAnnotations, render]);
 
   const isRendered = hasAnnotations && rendered?.photoId === photo.id;
   return isRendered ? rendered.uri : app.services.files.getUri(getStoragePath(photo.thumbnailPath));

@@ -44,7 +44,10 @@ function AnnotationTarget({ shape, part, frame, editor }) {
   );
 }
 
-/** Invisible elements over the canvas, through which a screen reader reads, edits, moves and deletes annotations. */
+/**
+ * Invisible elements over the canvas, through which a screen reader reads, edits, moves and deletes annotations.
+ * Touches on them still reach the parent's gestures. `pointerEvents="none"` would hide them from explore by touch.
+ */
 export function AnnotationTargets({ shapes, viewport, frame, editor }) {
   const zoomStyle = useAnimatedStyle(() => {
     const { zoom, x, y } = viewport.get();
@@ -55,7 +58,7 @@ export function AnnotationTargets({ shapes, viewport, frame, editor }) {
   });
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.layer, zoomStyle]}>
+    <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
       {shapes.flatMap((shape) =>
         (shape.kind === "label" ? ["pill"] : ["pill", "start", "end"]).map((part) => (
           <AnnotationTarget key={`${shape.id} ${part}`} shape={shape} part={part} frame={frame} editor={editor} />
@@ -66,6 +69,5 @@ export function AnnotationTargets({ shapes, viewport, frame, editor }) {
 }
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: "none" },
   target: { position: "absolute", width: sizes.touchTarget, height: sizes.touchTarget },
 });

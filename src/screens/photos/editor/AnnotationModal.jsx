@@ -5,7 +5,7 @@ import { Sheet } from "../../../components/modals/Sheet";
 import { SegmentedControl } from "../../../components/SegmentedControl";
 import { Text } from "../../../components/Text";
 import { EMPTY_CONTENT } from "../../../domain/photoAnnotations";
-import { createAnnotationSchema } from "../../../forms/annotationForm";
+import { createAnnotationSchema } from "../../../forms/annotationSchema";
 import { useValidatedForm } from "../../../forms/useValidatedForm";
 import { resolveAnnotationContent } from "../../../i18n/annotationText";
 import { useFormat } from "../../../state/appContext";

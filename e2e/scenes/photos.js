@@ -1,0 +1,135 @@
+import { beginDrag, clickPhoto, dragPointer, getPhotoPoint, preparePlainPhoto } from "../support/photoEditor";
+
+const openBalcony = (ids) => ["PhotoEditor", { photoId: ids.photos[0] }];
+const openPhoto = (ids) => ["PhotoEditor", { photoId: ids.photoId }];
+const openJob = (ids) => ["Job", { jobId: ids.jobs.balcony }];
+const openEmptyJob = (ids) => ["Job", { jobId: ids.jobs.empty }];
+
+async function removePhotoFiles({ app, ids, load }) {
+  const { filePath, thumbnailPath } = await load("db/photos").getPhoto(app.db, ids.photos[0]);
+  const { getStoragePath } = load("domain/storagePaths");
+  await app.services.files.remove(getStoragePath(filePath));
+  await app.services.files.writeBytes(getStoragePath(thumbnailPath), new Uint8Array(8));
+}
+
+async function damagePhotoFile({ app, ids, load }) {
+  const { filePath } = await load("db/photos").getPhoto(app.db, ids.photos[0]);
+  await app.services.files.writeBytes(load("domain/storagePaths").getStoragePath(filePath), new Uint8Array(8));
+}
+
+async function dragOnPhoto(page, start, end) {
+  await dragPointer(page, await getPhotoPoint(page, ...start), await getPhotoPoint(page, ...end));
+}
+
+const moveLabel = ({ page }) => dragOnPhoto(page, [0.52, 0.56], [0.53, 0.6]);
+
+async function drawLine({ page, press, t }) {
+  await press(t("photoTools.dimension"));
+  await dragOnPhoto(page, [0.2, 0.88], [0.84, 0.88]);
+}
+
+async function pressInOrder({ press, t }, keys) {
+  for (const key of keys) await press(t(key));
+}
+
+const scrollToPhotos = ({ findText, t }) => findText(t("photos.title")).evaluate((title) => title.scrollIntoView());
+
+export const scenes = [
+  { name: "editor", route: openBalcony, steps: moveLabel },
+  { name: "editor-empty", data: "setup", prepare: preparePlainPhoto, route: openPhoto },
+  {
+    name: "editor-landscape",
+    route: (ids) => ["PhotoEditor", { photoId: ids.photos[1] }],
+    steps: ({ press, t }) => press(t("photoTools.move")),
+  },
+  {
+    name: "editor-magnifier",
+    route: openBalcony,
+    async steps({ page, press, t }) {
+      await press(t("photoTools.dimension"));
+      await beginDrag(page, await getPhotoPoint(page, 0.22, 0.7), await getPhotoPoint(page, 0.82, 0.785));
+    },
+    // The usual capture moves the pointer away, which would drag the end point with it.
+    capture: ({ page }, path) => page.screenshot({ path: `${path}.png` }),
+  },
+  {
+    name: "editor-zoomed",
+    route: openBalcony,
+    steps: (controls) => pressInOrder(controls, ["common.more", "photoEditor.zoomIn"]),
+  },
+  { name: "editor-loading", route: openBalcony, faults: { readFault: "stall", readMatch: "FROM photos" } },
+  { name: "editor-error", route: openBalcony, faults: { readFault: "fail", readMatch: "FROM photos" } },
+  { name: "editor-missing-file", prepare: removePhotoFiles, route: openBalcony },
+  { name: "editor-damaged-file", prepare: damagePhotoFile, route: openBalcony },
+  { name: "editor-menu", route: openBalcony, steps: ({ press, t }) => press(t("common.more")) },
+  {
+    name: "editor-delete",
+    route: openBalcony,
+    steps: (controls) => pressInOrder(controls, ["common.more", "photoEditor.deletePhoto"]),
+  },
+  {
+    name: "editor-discard",
+    route: openBalcony,
+    async steps(controls) {
+      await moveLabel(controls);
+      await pressInOrder(controls, ["common.close"]);
+    },
+  },
+  {
+    name: "editor-storage-full",
+    route: openBalcony,
+    async steps(controls) {
+      await moveLabel(controls);
+      await controls.setFaults({ isStorageFull: true });
+      await pressInOrder(controls, ["common.save"]);
+    },
+  },
+  { name: "label-new", route: openBalcony, steps: ({ page }) => clickPhoto(page, 0.5, 0.35) },
+  { name: "label-linked", route: openBalcony, steps: ({ page }) => clickPhoto(page, 0.52, 0.56) },
+  { name: "dimension-edit", route: openBalcony, steps: ({ page }) => clickPhoto(page, 0.52, 0.135) },
+  {
+    name: "dimension-invalid",
+    route: openBalcony,
+    async steps(controls) {
+      await drawLine(controls);
+      await controls.fill(controls.t("annotation.length"), "0");
+      await pressInOrder(controls, ["common.add"]);
+    },
+  },
+  {
+    name: "dimension-links",
+    route: openBalcony,
+    async steps(controls) {
+      await drawLine(controls);
+      await pressInOrder(controls, ["annotation.linked"]);
+    },
+  },
+  { name: "job", route: openJob, steps: scrollToPhotos },
+  { name: "job-empty", route: openEmptyJob, steps: scrollToPhotos },
+  { name: "job-unreadable", prepare: removePhotoFiles, route: openJob, steps: scrollToPhotos },
+  { name: "add", route: openJob, steps: ({ press, t }) => press(t("photos.add")) },
+  {
+    name: "add-importing",
+    route: openJob,
+    async steps(controls) {
+      await controls.evaluate(({ services }) => void (services.images.takePhoto = () => new Promise(() => {})));
+      await pressInOrder(controls, ["photos.add", "photos.takePhoto"]);
+    },
+  },
+  {
+    name: "add-denied",
+    route: openJob,
+    async steps(controls) {
+      await controls.evaluate(({ services }) => services.images.setCameraDenied(true));
+      await pressInOrder(controls, ["photos.add", "photos.takePhoto"]);
+    },
+  },
+  {
+    name: "add-unreadable",
+    route: openJob,
+    async steps(controls) {
+      await controls.evaluate(({ services }) => services.images.queueImage({ bytes: new Uint8Array(8) }));
+      await pressInOrder(controls, ["photos.add", "photos.chooseFromGallery"]);
+    },
+  },
+];
