@@ -7,7 +7,7 @@ import { buildMeasurementLines } from "../domain/measurementLines";
 import { getNextLabel } from "../domain/nextLabel";
 import { unlinkAnnotations } from "./photoAnnotations";
 
-async function requireMeasurement(db, id) {
+export async function requireMeasurement(db, id) {
   const measurement = await getMeasurement(db, id);
   if (!measurement) throw new AppError("errors.missingTitle");
   return measurement;

@@ -80,14 +80,14 @@ export async function listQuoteMeasurements(db, quoteId) {
   return rows.map(decodeMeasurement);
 }
 
-/** Returns a page of all measurements, newest job first, with `jobTitle`, `jobCreatedAt` and `customerName`. */
+/** Returns a page of all measurements, newest job first, with the fields that name the job and customer. */
 export async function listMeasurements(db, { query, after, limit }) {
   const search = buildSearchCondition(
     "(m.searchKey || ' ' || coalesce(j.searchKey, '') || ' ' || coalesce(c.searchKey, ''))",
     query,
   );
   const rows = await db.getAll(
-    `SELECT m.*, j.title AS jobTitle, j.createdAt AS jobCreatedAt, c.name AS customerName
+    `SELECT m.*, j.title AS jobTitle, j.reference AS jobReference, j.createdAt AS jobCreatedAt, c.name AS customerName
      FROM measurements m LEFT JOIN jobs j ON j.id = m.jobId LEFT JOIN customers c ON c.id = j.customerId
      WHERE ${search.sql} ${after ? "AND (m.jobSortKey, m.position) < (?, ?)" : ""}
      ORDER BY m.jobSortKey DESC, m.position DESC LIMIT ?`,

@@ -5,7 +5,7 @@ const decodeTemplate = createRowDecoder({ booleans: ["hasHeight", "builtIn"] });
 /** Returns the user's own templates, then the current trade's, then those of earlier trades. */
 export async function listShapeTemplates(db) {
   const rows = await db.getAll(
-    "SELECT * FROM shapeTemplates ORDER BY builtIn, tradeCode IS NOT (SELECT tradeCode FROM settings), rowid",
+    "SELECT * FROM shapeTemplates ORDER BY builtIn, tradeCode IS NOT (SELECT tradeCode FROM settings), tradeCode, rowid",
   );
   return rows.map(decodeTemplate);
 }

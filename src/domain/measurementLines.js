@@ -55,14 +55,30 @@ function findUnitBasis(measurement, unit) {
   return BASES_BY_UNIT[unit]?.find((basis) => getBasisQuantity(measurement, basis) !== null) ?? null;
 }
 
-/** Turns a picked `{ priceItem }` or `{ kit }` into line rules: `[{ priceItem, basis, factor }]`. */
+/** Returns the item units that need no typed quantity, with the measurement's own unit first. */
+export function listMatchingUnits(measurement) {
+  const units = new Set([measurement.unit, ...Object.keys(BASES_BY_UNIT)]);
+  return [...units].filter((unit) => findUnitBasis(measurement, unit) !== null);
+}
+
+/** Turns a picked `{ priceItem }` or `{ kit }` into line rules, `[{ priceItem, basis, factor }]`, of active items. */
 export function listLineRules(measurement, { priceItem, kit }) {
-  return kit ? kit.items : [{ priceItem, basis: findUnitBasis(measurement, priceItem.unit), factor: "1" }];
+  if (kit) return kit.items.filter((item) => item.priceItem.active);
+  return [{ priceItem, basis: findUnitBasis(measurement, priceItem.unit), factor: "1" }];
 }
 
 /** True if the measurement does not define the rule's basis, so that the user must type the quantity. */
 export function isTypedQuantityRequired(measurement, { basis }) {
   return getBasisQuantity(measurement, basis) === null;
+}
+
+/** Returns `rules` with `quantities[i]` as the `typedQuantity` of `typedRules[i]`. A null quantity removes its rule. */
+export function applyTypedQuantities(rules, typedRules, quantities) {
+  return rules
+    .map((rule) =>
+      typedRules.includes(rule) ? { ...rule, typedQuantity: quantities[typedRules.indexOf(rule)] } : rule,
+    )
+    .filter((rule) => rule.typedQuantity !== null);
 }
 
 /** Builds one quote line for each rule. A rule whose basis the measurement lacks must carry a `typedQuantity`. */

@@ -5,6 +5,7 @@ import { getDimensionKeys } from "./shapes";
 
 export const MAX_DIMENSION_CM = 100000;
 export const MAX_PIECE_COUNT = 9999;
+export const MAX_OPENING_COUNT = 20;
 
 export function getOpeningField(index, part) {
   return `openings.${index}.${part}`;

@@ -48,6 +48,7 @@ const REDUCERS = {
     const changes = { templateId, templateName: name, label, shape, unit, hasHeight, wasSubmitted: false };
     return selectFirstEmptyDimension({ ...form, ...changes });
   },
+  forgetTemplate: (form, { templateId }) => (form.templateId === templateId ? { ...form, templateId: null } : form),
   selectUnit: (form, { unit }) => ({ ...form, unit }),
   toggleHeight: (form) => selectFirstEmptyDimension({ ...form, hasHeight: !form.hasHeight, unit: null }),
   addOpening(form) {
@@ -58,7 +59,6 @@ const REDUCERS = {
   removeOpening: (form, { openingIndex }) => removeOpening(form, openingIndex),
   setDetails: (form, { label, note }) => ({ ...form, label, note }),
   showErrors: (form, { errors }) => selectField({ ...form, wasSubmitted: true }, Object.keys(errors)[0]),
-  replaceForm: (_, { form }) => form,
 };
 
 /** Applies `{ type, ...params }`, where `type` is a key of `REDUCERS`. */

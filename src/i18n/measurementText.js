@@ -24,6 +24,12 @@ export function getMeasurementTitle({ label, shape }, format) {
   return label || getShapeName(shape, format);
 }
 
+/** Describes a shape template: "U shape with height · m²". */
+export function describeTemplate({ shape, unit, hasHeight }, format) {
+  const name = getShapeName(shape, format);
+  return `${hasHeight ? format.t("templates.withHeight", { shape: name }) : name} · ${format.formatUnit(unit)}`;
+}
+
 // Dimensions are not grouped: "1.240 cm" reads as a decimal in one language and as thousands in the other.
 export function formatDimension(value, format) {
   return format.t("measurement.centimetres", { value: format.formatInput(value) });

@@ -1,1 +1,4 @@
-export const measurementRoutes = {};
+export const measurementRoutes = {
+  Measurements: () => require("./MeasurementsScreen").MeasurementsScreen,
+  MeasurementEditor: () => require("../measurementEditor/MeasurementEditorScreen").MeasurementEditorScreen,
+};

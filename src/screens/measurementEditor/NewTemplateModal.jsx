@@ -1,0 +1,35 @@
+import { z } from "zod";
+import { Button } from "../../components/Button";
+import { FormField } from "../../components/fields/FormField";
+import { Sheet } from "../../components/modals/Sheet";
+import { createShapeTemplate } from "../../db/shapeTemplates";
+import { createTextRule } from "../../forms/fieldRules";
+import { useValidatedForm } from "../../forms/useValidatedForm";
+import { describeTemplate } from "../../i18n/measurementText";
+import { useApp } from "../../state/appContext";
+import { useAction } from "../../state/useAction";
+
+/** Stores `draft`, `{ name, shape, unit, hasHeight }`, under the name that the user types, and closes with the template. */
+export function NewTemplateModal({ draft, onClose }) {
+  const { db, format } = useApp();
+  const { t } = format;
+  const form = useValidatedForm(z.object({ name: createTextRule(format, { isRequired: true }) }), { name: draft.name });
+
+  async function storeTemplate({ name }) {
+    const template = { ...draft, name };
+    onClose({ ...template, id: await createShapeTemplate(db, template) });
+  }
+  const [save, isSaving] = useAction(() => form.handleSubmit(storeTemplate)());
+
+  return (
+    <Sheet
+      title={t("templates.newTitle")}
+      subtitle={describeTemplate(draft, format)}
+      hasUnsavedChanges={form.formState.isDirty}
+      footer={<Button label={t("common.save")} isBusy={isSaving} onPress={save} />}
+      onClose={onClose}
+    >
+      <FormField form={form} name="name" label={t("templates.name")} autoFocus onSubmit={save} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import { StyleSheet, View } from "react-native";
+import { SegmentedControl } from "../../components/SegmentedControl";
+import { Text } from "../../components/Text";
+import { calculateQuantities, getPrimaryBasis } from "../../domain/quantity";
+import { getShapeUnits } from "../../domain/shapes";
+import { useFormat } from "../../state/appContext";
+import { spacing } from "../../theme/tokens";
+import { useEditorDispatch, useEditorState } from "./editorStore";
+import { useEditorLayout } from "./useEditorLayout";
+
+const UNITS_BY_BASIS = { area: "m2", run: "m", edge: "m" };
+
+/** Returns the measurement's own quantity and, as `caption`, the next one that the shape defines. */
+function describeQuantities(measurement, { t, formatQuantity }) {
+  const quantities = calculateQuantities(measurement);
+  const primaryBasis = getPrimaryBasis(measurement);
+  const otherBases = primaryBasis === "run" ? ["area"] : ["run", "edge"];
+  const captionBasis = otherBases.find((basis) => quantities[basis] !== null);
+  const formatBasis = (basis) => formatQuantity(quantities[basis], UNITS_BY_BASIS[basis]);
+  const getName = (basis) => t(`measurementEditor.quantities.${basis}`);
+  return {
+    quantity: formatBasis(primaryBasis),
+    caption: captionBasis ? `${getName(captionBasis)} ${formatBasis(captionBasis)}` : getName(primaryBasis),
+  };
+}
+
+function LiveQuantity() {
+  const format = useFormat();
+  const { isShort } = useEditorLayout();
+  const measurement = useEditorState((state) => state.measurement);
+  const isValid = useEditorState((state) => Object.keys(state.errors).length === 0);
+  const { quantity, caption } = isValid
+    ? describeQuantities(measurement, format)
+    : { quantity: `– ${format.formatUnit(measurement.unit)}`, caption: format.t("measurementEditor.hint") };
+
+  return (
+    <View accessible aria-live="polite" style={styles.quantity}>
+      <Text variant={isShort ? "heading" : "title"} color={isValid ? "text" : "textSecondary"} isFigure>
+        {quantity}
+      </Text>
+      <Text variant="secondary" isFigure>
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
+function UnitSwitch() {
+  const { t } = useFormat();
+  const dispatch = useEditorDispatch();
+  const unit = useEditorState((state) => state.measurement.unit);
+  const hasChoice = useEditorState(({ form }) => getShapeUnits(form.shape, form.hasHeight).length > 1);
+  if (!hasChoice) return null;
+  return (
+    <SegmentedControl
+      label={t("measurementEditor.measuredBy")}
+      options={[
+        { value: "m2", label: t("measurementEditor.quantities.area") },
+        { value: "m", label: t("measurementEditor.quantities.run") },
+      ]}
+      value={unit}
+      onChange={(selectedUnit) => dispatch({ type: "selectUnit", unit: selectedUnit })}
+    />
+  );
+}
+
+export function QuantitySummary({ style }) {
+  return (
+    <View style={[styles.summary, style]}>
+      <LiveQuantity />
+      <UnitSwitch />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  quantity: { flexShrink: 1 },
+});
