@@ -10,7 +10,7 @@ import {
 } from "../../src/db/customers";
 import { createJob } from "../../src/db/jobs";
 import { createTestApp } from "../support/createTestApp";
-import { recordQueryPlans } from "../support/queryPlans";
+import { explainQueries } from "../support/queryPlans";
 
 let app;
 let db;
@@ -82,18 +82,18 @@ describe("query plans", () => {
     ["a later page", { after: { sortKey: "m", id: "1" } }],
     ["a search", { query: "hill" }],
   ])("%s is one query in index order", async (_title, filter) => {
-    const plans = await recordQueryPlans(app, () => listNames(filter));
+    const plans = await explainQueries(app, () => listNames(filter));
     expect(plans).toEqual([expect.stringContaining("SEARCH customers USING INDEX customersByName")]);
     expect(plans[0]).not.toMatch(/SCAN|TEMP B-TREE/);
   });
 
   test("the duplicate check uses the phone index", async () => {
-    const plans = await recordQueryPlans(app, () => listCustomersByPhoneSuffix(db, "0555 000 00 00"));
+    const plans = await explainQueries(app, () => listCustomersByPhoneSuffix(db, "0555 000 00 00"));
     expect(plans).toEqual([expect.stringContaining("USING INDEX customersByPhone")]);
   });
 
   test("counting a customer's records scans no table", async () => {
-    const [plan] = await recordQueryPlans(app, () => countCustomerRecords(db, "1"));
+    const [plan] = await explainQueries(app, () => countCustomerRecords(db, "1"));
     expect(plan).not.toMatch(/SCAN (quotes|jobs|measurements|photos)/);
   });
 });

@@ -1,7 +1,7 @@
 import { createCustomer, setCustomerArchived } from "../../src/db/customers";
 import { createJob, getJob, listJobs, updateJob } from "../../src/db/jobs";
 import { createTestApp } from "../support/createTestApp";
-import { recordQueryPlans } from "../support/queryPlans";
+import { explainQueries } from "../support/queryPlans";
 
 let app;
 let db;
@@ -68,7 +68,7 @@ describe("listJobs", () => {
     ["jobsByCreation", { query: "gate" }],
     ["jobsByCustomer", { customerId: "1", after: { createdAt: 1, id: "1" } }],
   ])("reads a page with one query in the order of %s", async (indexName, filter) => {
-    const plans = await recordQueryPlans(app, () => listTitles(filter));
+    const plans = await explainQueries(app, () => listTitles(filter));
     expect(plans).toEqual([expect.stringContaining(`USING INDEX ${indexName}`)]);
     expect(plans[0]).not.toMatch(/SCAN customers|TEMP B-TREE/);
   });

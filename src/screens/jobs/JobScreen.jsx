@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { BottomBar } from "../../components/BottomBar";
-import { Button, BUTTON_GROW, ButtonRow } from "../../components/Button";
+import { Button } from "../../components/Button";
 import { Header } from "../../components/Header";
 import { IconButton } from "../../components/IconButton";
 import { useShowMenu } from "../../components/modals/MenuModal";
@@ -32,7 +32,6 @@ function JobOverview({ job }) {
 
   const openEditor = () => showModal(JobEditorModal, { jobId });
   const openWorkshopSheet = () => navigation.navigate("WorkshopSheet", { jobId });
-  const addMeasurement = () => navigation.navigate("MeasurementEditor", { jobId });
   const [addQuote] = useAction(async () => {
     navigation.navigate("QuoteEditor", { quoteId: await createDraft(db, { customerId, jobId }) });
   });
@@ -54,10 +53,7 @@ function JobOverview({ job }) {
   );
   const footer = (
     <BottomBar>
-      <ButtonRow>
-        <Button variant="secondary" label={t("job.newQuote")} onPress={addQuote} style={BUTTON_GROW} />
-        <Button label={t("job.newMeasurement")} onPress={addMeasurement} style={BUTTON_GROW} />
-      </ButtonRow>
+      <Button icon="add" label={t("job.newQuote")} onPress={addQuote} />
     </BottomBar>
   );
 

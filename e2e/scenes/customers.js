@@ -1,0 +1,116 @@
+const getCustomerRoute = (key) => (ids) => ["Customer", { customerId: ids.customers[key] }];
+const getJobRoute = (key) => (ids) => ["Job", { jobId: ids.jobs[key] }];
+
+const pressMenuItem =
+  (labelKey) =>
+  async ({ t, press }) => {
+    await press(t("common.more"));
+    await press(t(labelKey));
+  };
+
+async function addCustomerWithJob({ app, load }) {
+  const customerId = await load("db/customers").createCustomer(app.db, { name: "Ayşe Işık", phone: "0555 000 00 00" });
+  const jobId = await load("db/jobs").createJob(app.db, { customerId, reference: "34 ABC 123" });
+  await load("db/measurements").createMeasurement(app.db, { jobId, shape: "length", dimensions: { a: "420" } });
+  return { customerId, jobId };
+}
+
+async function openCustomerPicker({ t, press }) {
+  await press(t("quotes.new"));
+}
+
+async function openJobPicker({ t, press }) {
+  await press(t("addToQuote.action"));
+}
+
+const listScenes = [
+  { name: "list" },
+  { name: "listEmpty", data: "setup" },
+  { name: "listLoading", faults: { readFault: "stall", readMatch: "FROM customers" } },
+  { name: "listError", faults: { readFault: "fail", readMatch: "FROM customers" } },
+  { name: "listNoResults", steps: ({ t, fill }) => fill(t("customers.search"), "xyz") },
+  { name: "listArchived", steps: ({ t, press }) => press(t("customers.archived")) },
+];
+
+const editorScenes = [
+  { name: "editorInvalid", steps: ({ t, press }) => press(t("common.save")) },
+  {
+    name: "editorDuplicate",
+    prepare: addCustomerWithJob,
+    async steps({ t, fill }) {
+      await fill(t("customer.name"), "Mehmet Işık");
+      await fill(t("customer.phone"), "0555 000 00 00");
+    },
+  },
+  {
+    name: "editorStorageFull",
+    faults: { isStorageFull: true },
+    async steps({ t, fill, press }) {
+      await fill(t("customer.name"), "Mehmet Işık");
+      await press(t("common.save"));
+    },
+  },
+  {
+    name: "editorDiscard",
+    async steps({ t, fill, press }) {
+      await fill(t("customer.name"), "Mehmet Işık");
+      await press(t("common.back"));
+    },
+  },
+];
+
+export const scenes = [
+  ...listScenes.map((scene) => ({ route: "Customers", ...scene })),
+  ...editorScenes.map((scene) => ({ route: "CustomerEditor", ...scene })),
+
+  { name: "card", route: getCustomerRoute("main") },
+  { name: "cardLongName", route: getCustomerRoute("longName") },
+  { name: "cardArchived", route: getCustomerRoute("archived") },
+  {
+    name: "cardEmpty",
+    prepare: async ({ app, load }) => ({
+      customerId: await load("db/customers").createCustomer(app.db, { name: "Hill School" }),
+    }),
+    route: ({ customerId }) => ["Customer", { customerId }],
+  },
+  { name: "cardMissing", route: () => ["Customer", { customerId: "deleted" }] },
+  { name: "cardMenu", route: getCustomerRoute("main"), steps: ({ t, press }) => press(t("common.more")) },
+  { name: "deleteRefused", route: getCustomerRoute("main"), steps: pressMenuItem("customer.delete") },
+  {
+    name: "deleteDialog",
+    prepare: addCustomerWithJob,
+    route: ({ customerId }) => ["Customer", { customerId }],
+    steps: pressMenuItem("customer.delete"),
+  },
+
+  { name: "job", route: getJobRoute("balcony"), height: 1300 },
+  { name: "jobEmpty", route: getJobRoute("empty"), height: 1000 },
+  { name: "jobError", route: getJobRoute("balcony"), faults: { readFault: "fail", readMatch: "FROM jobs" } },
+  { name: "jobNew", route: getCustomerRoute("main"), steps: ({ t, press }) => press(t("job.new")) },
+  { name: "jobEditor", route: getJobRoute("balcony"), steps: pressMenuItem("job.edit") },
+  { name: "jobDeleteRefused", route: getJobRoute("balcony"), steps: pressMenuItem("job.delete") },
+  {
+    name: "jobDeleteDialog",
+    prepare: addCustomerWithJob,
+    route: ({ jobId }) => ["Job", { jobId }],
+    steps: pressMenuItem("job.delete"),
+  },
+
+  { name: "picker", steps: openCustomerPicker },
+  { name: "pickerEmpty", data: "setup", steps: openCustomerPicker },
+  {
+    name: "pickerNew",
+    prepare: addCustomerWithJob,
+    async steps(controls) {
+      const { t, fill } = controls;
+      await openCustomerPicker(controls);
+      await fill(t("customers.pickerName"), "Mehmet Işık");
+      await fill(t("customers.pickerPhone"), "0555 000 00 00");
+    },
+  },
+  {
+    name: "jobPicker",
+    route: (ids) => ["MeasurementEditor", { measurementId: ids.measurements.workshop }],
+    steps: openJobPicker,
+  },
+];
