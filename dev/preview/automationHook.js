@@ -3,10 +3,13 @@ import * as samplePhotos from "../samplePhotos";
 import { runBeforeMount } from "./prepareData";
 
 const sourceModules = require.context("../../src", true, /^\.\/(actions|db|domain|i18n)\/.*\.js$/);
+const sampleModules = require.context("../sampleData", false, /\.js$/);
 
-/** Returns a module by its path under src/ without extension, such as "db/quotes", or the module "samplePhotos". */
+/** Returns a module by its path without extension: "db/quotes" under src/, or "sampleData/sampleText" under dev/. */
 function load(path) {
-  return path === "samplePhotos" ? samplePhotos : sourceModules(`./${path}.js`);
+  if (path === "samplePhotos") return samplePhotos;
+  const [directory, name] = path.split("/");
+  return directory === "sampleData" ? sampleModules(`./${name}.js`) : sourceModules(`./${path}.js`);
 }
 
 /** What Playwright reaches as `window.tapeline`. */
