@@ -19,9 +19,11 @@ function memoizeByKey(computeValue) {
 // Intl.NumberFormat takes binary floating point, so it supplies only the separators and the currency's position.
 function createNumberFormats(locale) {
   const separators = getSeparators(locale);
-  const getCurrencyPattern = memoizeByKey((currency) =>
-    new Intl.NumberFormat(locale, { style: "currency", currency }).format(1).replace(/1([.,]0+)?/, "{amount}"),
-  );
+  const getCurrencyPattern = memoizeByKey((currency) => {
+    const sample = new Intl.NumberFormat(locale, { style: "currency", currency }).format(1);
+    // Intl writes the lira's code instead of its sign in every language but Turkish.
+    return sample.replace(/1([.,]0+)?/, "{amount}").replace(/TRY\s?/, "₺");
+  });
   const percentPattern = new Intl.NumberFormat(locale, { style: "percent" }).format(0.01);
 
   function formatDigits(value, decimalCount) {

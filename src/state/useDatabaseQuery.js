@@ -3,23 +3,7 @@ import { useCallback, useContext, useEffect, useState } from "react";
 import useLatestCallback from "use-latest-callback";
 import { useApp } from "./appContext";
 import { createQueryLoader } from "./queryLoader";
-
-/** Calls `reload` after each write. A screen that is covered by another waits until it is focused again. */
-function subscribeToWrites(db, navigation, reload) {
-  let isStale = false;
-  const unsubscribeFromDatabase = db.subscribe(() => {
-    isStale = navigation !== undefined && !navigation.isFocused();
-    if (!isStale) reload();
-  });
-  const unsubscribeFromFocus = navigation?.addListener("focus", () => {
-    if (isStale) reload();
-    isStale = false;
-  });
-  return () => {
-    unsubscribeFromDatabase();
-    unsubscribeFromFocus?.();
-  };
-}
+import { subscribeToWrites } from "./subscribeToWrites";
 
 /**
  * Returns `{ data, error, isLoading, reload }` for `load(db, ...args)`, and loads again after a write or when `args`

@@ -25,6 +25,7 @@ export const typography = {
   row: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 21 },
   label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 19 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
+  amount: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 21 },
   secondary: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   chip: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
 };

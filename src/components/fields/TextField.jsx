@@ -19,10 +19,27 @@ const INPUT_TYPES = {
 };
 
 /** `type` is a key of INPUT_TYPES and selects the keyboard. `suffix` is a unit. Other props go to TextInput. */
-export function TextField({ label, type = "text", error, hint, suffix, leading, trailing, style, onBlur, ...props }) {
+export function TextField({
+  label,
+  type = "text",
+  error,
+  hint,
+  suffix,
+  leading,
+  trailing,
+  style,
+  onFocus,
+  onBlur,
+  ...props
+}) {
   const styles = useStyles();
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
 
   function handleBlur() {
     setIsFocused(false);
@@ -38,7 +55,7 @@ export function TextField({ label, type = "text", error, hint, suffix, leading, 
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={handleBlur}
         style={[styles.input, type === "multiline" && styles.multiline]}
         {...INPUT_TYPES[type]}

@@ -1,1 +1,3 @@
-export const quoteEditorRoutes = {};
+export const quoteEditorRoutes = {
+  QuoteEditor: () => require("./QuoteEditorScreen").QuoteEditorScreen,
+};

@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { Banner } from "../../components/Banner";
+import { Button } from "../../components/Button";
+import { CardList } from "../../components/Card";
+import { TextField } from "../../components/fields/TextField";
+import { Sheet } from "../../components/modals/Sheet";
+import { updateDraft } from "../../db/quotes";
+import { calculateAgreedTotal, getAgreedTotalRange } from "../../domain/agreedTotal";
+import { roundMoney } from "../../domain/decimal";
+import { createAgreedTotalRule } from "../../forms/quoteSchemas";
+import { useApp } from "../../state/appContext";
+import { useAction } from "../../state/useAction";
+import { TotalsRow } from "./TotalsRow";
+
+/** Returns the result of calculateAgreedTotal for the typed `text`, or `{ message }`. */
+function evaluateInput(quote, text, format) {
+  const { data: agreedTotal, error } = createAgreedTotalRule(format).safeParse(text);
+  if (error) return { message: error.issues[0].message };
+  const result = calculateAgreedTotal(quote, agreedTotal);
+  if (!result.errorCode) return result;
+  const limit = format.formatMoney(result.limit, quote.currency);
+  return { message: format.t(`agreedTotal.errors.${result.errorCode}`, { limit }) };
+}
+
+/** Sets the discount so that the total, VAT included, is the figure that the customer agreed to. */
+export function AgreedTotalModal({ quote, onClose }) {
+  const { db, format } = useApp();
+  const { t, formatAmount, formatMoney } = format;
+  const [text, setText] = useState("");
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { message, changes, totals, remainingMargin } = evaluateInput(quote, text, format);
+  const isBelowOwnPrices = Boolean(changes) && roundMoney(remainingMargin).lt(0);
+
+  const [save] = useAction(async () => {
+    setIsSubmitted(true);
+    if (!changes) return;
+    await updateDraft(db, quote.id, changes);
+    onClose();
+  });
+
+  return (
+    <Sheet
+      title={t("agreedTotal.title")}
+      footer={<Button label={t("agreedTotal.apply")} onPress={save} />}
+      hasUnsavedChanges={text !== ""}
+      onClose={onClose}
+    >
+      <TextField
+        type="decimal"
+        label={t("agreedTotal.field")}
+        suffix={quote.currency}
+        hint={t("agreedTotal.hint", { total: formatMoney(getAgreedTotalRange(quote).maximumTotal, quote.currency) })}
+        error={isSubmitted ? message : undefined}
+        value={text}
+        autoFocus
+        returnKeyType="done"
+        onChangeText={setText}
+        onSubmitEditing={() => save()}
+      />
+      {isBelowOwnPrices && (
+        <Banner
+          tone="danger"
+          message={t("agreedTotal.belowOwnPrices", { amount: formatMoney(remainingMargin.abs(), quote.currency) })}
+        />
+      )}
+      {changes && (
+        <CardList>
+          <TotalsRow label={t("quoteEditor.discount")} amount={formatAmount(totals.discountAmount.neg())} />
+          <TotalsRow
+            label={t("agreedTotal.remaining")}
+            note={t("quoteEditor.marginNote")}
+            amount={formatAmount(remainingMargin)}
+            amountColor={isBelowOwnPrices ? "danger" : "success"}
+          />
+        </CardList>
+      )}
+    </Sheet>
+  );
+}

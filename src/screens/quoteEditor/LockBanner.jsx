@@ -1,0 +1,36 @@
+import { Banner } from "../../components/Banner";
+import { parseCalendarDate } from "../../domain/calendarDate";
+import { getDisplayStatus } from "../../domain/quoteStatus";
+import { useFormat } from "../../state/appContext";
+import { useToday } from "../../state/useToday";
+import { useQuoteLifecycle } from "../quotes/useQuoteLifecycle";
+import { useQuoteFields, useQuoteStore } from "./quoteContext";
+
+/** Says why a quote is read-only, and offers the next steps that the bottom bar does not. */
+export function LockBanner() {
+  const { t, formatDate } = useFormat();
+  const today = useToday();
+  const lifecycle = useQuoteLifecycle(useQuoteStore().quoteId);
+  const quote = useQuoteFields("status", "superseded", "validUntil", "sentAt", "closedAt");
+  const status = getDisplayStatus(quote, parseCalendarDate(today));
+
+  const revise = { label: t("quoteEditor.newRevision"), onPress: lifecycle.createRevision };
+  const markLost = { label: t("lifecycle.markLost"), onPress: lifecycle.markLost };
+  const followUp = { label: t("followUp.action"), onPress: lifecycle.sendFollowUp };
+  const { date, ...appearance } = {
+    sent: { tone: "info", date: quote.sentAt, actions: [revise, markLost] },
+    expired: { tone: "warning", date: quote.validUntil, actions: [followUp, revise, markLost] },
+    approved: { tone: "success", date: quote.closedAt },
+    lost: { tone: "danger", date: quote.closedAt },
+    superseded: { tone: "neutral", date: quote.sentAt },
+  }[status];
+
+  return (
+    <Banner
+      icon="lock-closed-outline"
+      title={t(`quoteEditor.lockTitle.${status}`, { date: formatDate(date) })}
+      message={quote.superseded ? t("quoteEditor.supersededMessage") : t("quoteEditor.lockedMessage")}
+      {...appearance}
+    />
+  );
+}

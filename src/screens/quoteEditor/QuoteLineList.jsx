@@ -1,0 +1,97 @@
+import { useContext } from "react";
+import { StyleSheet, View } from "react-native";
+import DraggableFlatList from "react-native-draggable-flatlist";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { CONTENT_PADDING } from "../../components/KeyboardLayout";
+import { useApp } from "../../state/appContext";
+import { showErrorToast } from "../../state/toasts";
+import { spacing } from "../../theme/tokens";
+import { AddLineButtons } from "./AddLineButtons";
+import { CustomerCard } from "./CustomerCard";
+import { DetailsCard } from "./DetailsCard";
+import { LineCell } from "./LineCell";
+import { LockBanner } from "./LockBanner";
+import { ListRefContext, useIsDraft, useQuoteState, useQuoteStore } from "./quoteContext";
+import { TotalsCard } from "./TotalsCard";
+
+// Without it the list's pan gesture takes every vertical movement, and Android cannot scroll.
+const DRAG_ACTIVATION_DISTANCE = 12;
+
+function ListHeader() {
+  const isDraft = useIsDraft();
+  return (
+    <View style={styles.header}>
+      {!isDraft && <LockBanner />}
+      <CustomerCard />
+    </View>
+  );
+}
+
+/** Lets the last line scroll above the keyboard while its price is typed in place. */
+function KeyboardSpacer() {
+  const height = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return <View style={{ height }} />;
+}
+
+function ListFooter() {
+  const isDraft = useIsDraft();
+  return (
+    <View>
+      {isDraft && <AddLineButtons />}
+      <View style={styles.footer}>
+        <TotalsCard />
+        <DetailsCard />
+      </View>
+      <KeyboardSpacer />
+    </View>
+  );
+}
+
+function renderLine({ item, drag, isActive }) {
+  return <LineCell lineId={item} isDragging={isActive} onDrag={drag} />;
+}
+
+const getLineKey = (lineId) => lineId;
+
+/** The editor's scrolling content. Its data is line ids only, so editing a line does not render the list. */
+export function QuoteLineList() {
+  const { services, format } = useApp();
+  const store = useQuoteStore();
+  const listRef = useContext(ListRefContext);
+  const lineIds = useQuoteState((state) => state.lineIds);
+
+  function saveOrder({ from, to, data }) {
+    if (from !== to) store.reorderLines(data).catch((error) => showErrorToast(error, format.t));
+  }
+
+  // A row that has never been rendered has no measured offset.
+  function scrollNearIndex({ index, averageItemLength }) {
+    listRef.current.scrollToOffset({ offset: index * averageItemLength });
+  }
+
+  return (
+    <DraggableFlatList
+      ref={listRef}
+      data={lineIds}
+      keyExtractor={getLineKey}
+      renderItem={renderLine}
+      ListHeaderComponent={ListHeader}
+      ListFooterComponent={ListFooter}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onDragBegin={() => services.haptics.tapLight()}
+      onDragEnd={saveOrder}
+      onScrollToIndexFailed={scrollNearIndex}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      containerStyle={styles.list}
+      style={styles.list}
+      contentContainerStyle={CONTENT_PADDING}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from "react-native";
+import { Text } from "../../components/Text";
+import { spacing } from "../../theme/tokens";
+
+/** A label and a large figure above a bar's buttons. The figure wraps below the label rather than truncating. */
+export function TotalSummary({ label, text, isWarning }) {
+  return (
+    <View accessible aria-label={`${label}: ${text}`} style={styles.summary}>
+      <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+        {label}
+      </Text>
+      <Text
+        variant={isWarning ? "heading" : "figure"}
+        color={isWarning ? "warning" : "text"}
+        isFigure
+        maxFontSizeMultiplier={1.3}
+        style={styles.figure}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    minHeight: 34,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
+  figure: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
+});

@@ -1,0 +1,69 @@
+import { StyleSheet } from "react-native";
+import { Card } from "../../components/Card";
+import { useShowModal } from "../../components/modals/ModalProvider";
+import { calculateDeposit } from "../../domain/deposit";
+import { calculateTotalsFromSubtotal } from "../../domain/quoteTotals";
+import { useFormat } from "../../state/appContext";
+import { spacing } from "../../theme/tokens";
+import { TotalsRow } from "./TotalsRow";
+import { PricingModal } from "./PricingModal";
+import { useQuoteState } from "./quoteContext";
+
+export function TotalsCard() {
+  const { t, formatAmount, formatPercent } = useFormat();
+  const showModal = useShowModal();
+  const quote = useQuoteState((state) => state.quote);
+  if (!quote) return null;
+
+  const isDraft = quote.status === "draft";
+  const totals = calculateTotalsFromSubtotal(quote.subtotal, quote);
+  const deposit = calculateDeposit(quote, totals.totalAmount);
+  const editField = (focusedName) => (isDraft ? () => showModal(PricingModal, { quote, focusedName }) : undefined);
+  const formatRate = (type, value) => (type === "pct" ? formatPercent(value) : undefined);
+
+  return (
+    <Card style={styles.card}>
+      <TotalsRow label={t("quoteEditor.subtotal")} amount={formatAmount(totals.subtotal)} />
+      <TotalsRow
+        label={t("quoteEditor.margin")}
+        rate={formatPercent(quote.marginPct)}
+        note={t("quoteEditor.marginNote")}
+        amount={formatAmount(totals.marginAmount)}
+        onPress={editField("marginPct")}
+      />
+      <TotalsRow
+        label={t("quoteEditor.discount")}
+        rate={formatRate(quote.discountType, quote.discountValue)}
+        amount={formatAmount(totals.discountAmount.neg())}
+        onPress={editField("discountValue")}
+      />
+      <TotalsRow
+        label={t("quoteEditor.delivery")}
+        rate={isDraft && quote.deliveryAmount === "0" ? t("common.add") : undefined}
+        amount={formatAmount(quote.deliveryAmount)}
+        onPress={editField("deliveryAmount")}
+      />
+      <TotalsRow label={t("quoteEditor.net")} amount={formatAmount(totals.netAmount)} />
+      <TotalsRow
+        label={t("quoteEditor.vat")}
+        rate={formatPercent(quote.vatPct)}
+        amount={formatAmount(totals.vatAmount)}
+        onPress={editField("vatPct")}
+      />
+      {deposit && (
+        <>
+          <TotalsRow
+            label={t("quoteEditor.deposit")}
+            rate={formatRate(quote.depositType, quote.depositValue)}
+            amount={formatAmount(deposit.depositAmount)}
+          />
+          <TotalsRow label={t("quoteEditor.balance")} amount={formatAmount(deposit.balanceAmount)} />
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs, overflow: "hidden" },
+});

@@ -1,0 +1,27 @@
+import { getQuote } from "../../db/quotes";
+import { AppError } from "../../domain/appError";
+import { isQuoteComplete, isUnpricedLine } from "../../domain/quoteTotals";
+import { useApp } from "../../state/appContext";
+import { useAction } from "../../state/useAction";
+import { useQuoteStore, useScrollToLine } from "./quoteContext";
+import { useSaveTypedPrices } from "./useTypedPrices";
+
+/** Like useAction, but first saves pending edits and refuses an incomplete quote, scrolling to the line at fault. */
+export function useCompleteQuoteAction(action) {
+  const { db } = useApp();
+  const store = useQuoteStore();
+  const scrollToLine = useScrollToLine();
+  const saveTypedPrices = useSaveTypedPrices();
+
+  return useAction(async () => {
+    await saveTypedPrices();
+    // The read is queued behind any write in progress.
+    if (isQuoteComplete(await getQuote(db, store.quoteId))) return action();
+
+    const { lineIds, linesById } = store.getState();
+    const unpricedLineId = lineIds.find((lineId) => isUnpricedLine(linesById[lineId]));
+    if (!unpricedLineId) throw new AppError("quoteErrors.noLines");
+    scrollToLine(unpricedLineId);
+    throw new AppError("quoteErrors.missingPrice");
+  });
+}
