@@ -13,7 +13,7 @@ const ALLOWED_IMPORTS = {
   documents: ["domain", "i18n", "theme"],
   drawing: ["domain", "i18n", "theme"],
   forms: ["domain"],
-  services: [],
+  services: ["domain"],
   actions: ["domain", "i18n", "data", "db", "formats", "documents", "drawing"],
   state: ["domain", "i18n", "data", "db", "actions"],
   components: ["domain", "i18n", "theme", "forms", "state"],

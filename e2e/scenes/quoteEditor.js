@@ -1,0 +1,98 @@
+const openQuote = (name) => (ids) => ["QuoteEditor", { quoteId: ids.quotes[name] }];
+const openPreparedQuote = (ids) => ["QuoteEditor", { quoteId: ids.quoteId }];
+
+async function openFirstLine({ page, waitUntilIdle }) {
+  await page.getByTestId("quoteLine").first().getByRole("button").nth(1).click();
+  await waitUntilIdle();
+}
+
+async function chooseMenuItem({ press, t }, key) {
+  await press(t("common.more"));
+  await press(t(key));
+}
+
+async function typeAgreedTotal(controls, text) {
+  await chooseMenuItem(controls, "agreedTotal.title");
+  await controls.fill(controls.t("agreedTotal.field"), text);
+}
+
+const draftScenes = {
+  draftMenu: ({ press, t }) => press(t("common.more")),
+  customerMenu: async ({ page, t }) => page.getByText(t("quoteEditor.measurementCount", { count: 3 })).click(),
+  line: openFirstLine,
+  async lineErrors(controls) {
+    const { fill, press, t } = controls;
+    await openFirstLine(controls);
+    await fill(t("quoteEditor.quantity"), "0");
+    await fill(t("quoteEditor.waste"), "2000");
+    await press(t("common.save"));
+  },
+  async lineStorageFull(controls) {
+    await openFirstLine(controls);
+    await controls.setFaults({ isStorageFull: true });
+    await controls.press(controls.t("common.save"));
+  },
+  async removeLine(controls) {
+    await openFirstLine(controls);
+    await controls.press(controls.t("quoteEditor.removeLine"));
+  },
+  async discardLine(controls) {
+    await openFirstLine(controls);
+    await controls.fill(controls.t("quoteEditor.quantity"), "4");
+    await controls.press(controls.t("common.close"));
+  },
+  section: (controls) => chooseMenuItem(controls, "quoteEditor.addSection"),
+  pricing: ({ press, t }) => press(t("quoteEditor.margin")),
+  terms: ({ press, t }) => press(t("quoteEditor.termsAndDeposit")),
+  pdfOptions: ({ press, t }) => press(t("quoteEditor.pdfOptions")),
+  validity: ({ press, t }) => press(t("quoteEditor.validUntil")),
+  agreedTotal: (controls) => typeAgreedTotal(controls, "19500"),
+  agreedTotalBelowPrices: (controls) => typeAgreedTotal(controls, "9000"),
+  async agreedTotalTooHigh(controls) {
+    await typeAgreedTotal(controls, "9000000");
+    await controls.press(controls.t("agreedTotal.apply"));
+  },
+};
+
+export const scenes = [
+  { name: "draft", route: openQuote("draft") },
+  { name: "draftWhole", route: openQuote("draft"), height: 1400 },
+  ...Object.entries(draftScenes).map(([name, steps]) => ({ name, route: openQuote("draft"), steps })),
+  {
+    name: "empty",
+    prepare: async ({ app, ids, load }) => ({
+      quoteId: await load("actions/startQuote").startQuote(app, { customerId: ids.customers.noQuotes }),
+    }),
+    route: openPreparedQuote,
+  },
+  {
+    name: "longValues",
+    async prepare({ app, ids, load }) {
+      const quoteId = await load("actions/startQuote").startQuote(app, { customerId: ids.customers.longName });
+      const description = "Laminated safety glass, 10 + 10 mm, polished edges, low iron";
+      await load("db/quoteLines").addQuoteLines(app.db, quoteId, [
+        { kind: "section", description },
+        { description, quantity: "9999.999", unit: "m2", unitPrice: "654321.5", wastePct: "7.5" },
+      ]);
+      return { quoteId };
+    },
+    route: openPreparedQuote,
+    height: 1100,
+  },
+  {
+    name: "measurementChanged",
+    async prepare({ app, ids, load }) {
+      const { getMeasurement, updateMeasurement } = load("db/measurements");
+      const measurement = await getMeasurement(app.db, ids.measurements.front);
+      await updateMeasurement(app.db, measurement.id, { ...measurement, pieceCount: 4 });
+    },
+    route: openQuote("draft"),
+  },
+  { name: "unpriced", route: openQuote("unpriced"), steps: ({ press, t }) => press(t("quoteEditor.preview")) },
+  { name: "sent", route: openQuote("sent"), height: 1600 },
+  { name: "sentMenu", route: openQuote("sent"), steps: ({ press, t }) => press(t("common.more")) },
+  ...["expired", "approved", "lost", "superseded"].map((name) => ({ name, route: openQuote(name) })),
+  { name: "loading", route: openQuote("draft"), faults: { readFault: "stall" } },
+  { name: "error", route: openQuote("draft"), faults: { readFault: "fail", readMatch: "FROM quoteLines" } },
+  { name: "deleted", route: () => ["QuoteEditor", { quoteId: "deleted" }] },
+];

@@ -1,0 +1,24 @@
+import { createTestApp } from "./createTestApp";
+import { createDraftFixture } from "./quoteFixtures";
+import { openRoute, renderApp } from "./renderApp";
+import { tap } from "./user";
+
+export const CHECK_5_PRICING = { marginPct: "20", discountValue: "5", deliveryAmount: "500", vatPct: "20" };
+
+/** Starts the app on `app` in the editor of `quoteId`. Returns what renderApp does, with `quoteId`. */
+export async function openQuote(app, quoteId) {
+  const renderedApp = await renderApp(app);
+  await openRoute("QuoteEditor", { quoteId });
+  return { ...renderedApp, quoteId };
+}
+
+/** Starts the app in the editor of a new draft. `options` go to createDraftFixture. */
+export async function openDraft(options) {
+  const app = await createTestApp();
+  return openQuote(app, await createDraftFixture(app, options));
+}
+
+export async function chooseMenuItem(label) {
+  await tap("More actions");
+  await tap(label);
+}
