@@ -20,7 +20,8 @@ function buildPageNumberContent(format) {
 
 /** Margin boxes repeat the footer on every page, so the footer at the end of the content is hidden in print. */
 function buildPageRule({ top, right, bottom, left }, footerText, format) {
-  const boxStyle = `${FONT_STYLE} font-size: 9pt; color: ${PRINT_COLORS.secondaryText};`;
+  // A margin box ignores font-variant-ligatures, but any letter spacing turns the alternate glyphs off too.
+  const boxStyle = `${FONT_STYLE} font-size: 9pt; letter-spacing: 0.01em; color: ${PRINT_COLORS.secondaryText};`;
   return `
 @page {
   size: A4;
