@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Card } from "../../components/Card";
 import { OptionCard } from "../../components/OptionCard";
 import { Text } from "../../components/Text";
@@ -14,6 +14,9 @@ const HUB_TILES = [
   { routeName: "PriceList", icon: "pricetags-outline", tone: "purple" },
   { routeName: "Measurements", icon: "resize-outline", tone: "teal" },
 ];
+
+// A third of a narrower screen cannot hold the longest label, so the tiles are then sized by their labels.
+const MIN_WIDTH_FOR_EQUAL_TILES = 375;
 
 /** `counts` is the result of countOpenQuotes, or undefined while it loads. Each tile opens the filtered list. */
 export function CountTiles({ counts }) {
@@ -35,7 +38,9 @@ export function CountTiles({ counts }) {
             <Text variant={count.length > 4 ? "figure" : "title"} tone={counts?.[status] ? tone : undefined} isFigure>
               {count}
             </Text>
-            <Text variant="secondary">{label}</Text>
+            <Text variant={isNarrow ? "chip" : "secondary"} color="textSecondary">
+              {label}
+            </Text>
           </Card>
         );
       })}
@@ -46,7 +51,9 @@ export function CountTiles({ counts }) {
 export function HubTiles() {
   const { t } = useFormat();
   const navigation = useNavigation();
-  const { isNarrow, isStacked } = useLayout();
+  const { isStacked } = useLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const rowTileStyle = width / fontScale < MIN_WIDTH_FOR_EQUAL_TILES ? styles.fittedHubTile : styles.equalHubTile;
   return (
     <View style={isStacked ? styles.column : styles.row}>
       {HUB_TILES.map(({ routeName, icon, tone }) => (
@@ -57,7 +64,7 @@ export function HubTiles() {
           title={t(`home.hub.${routeName}`)}
           isVertical={!isStacked}
           onPress={() => navigation.navigate(routeName)}
-          style={!isStacked && (isNarrow ? styles.narrowHubTile : styles.hubTile)}
+          style={!isStacked && rowTileStyle}
         />
       ))}
     </View>
@@ -68,9 +75,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.sm },
   column: { gap: spacing.sm },
   count: { flex: 1, gap: 0, paddingVertical: spacing.md, paddingRight: spacing.xs },
-  narrowCount: { paddingLeft: spacing.md },
+  narrowCount: { paddingLeft: 10, paddingRight: 0 },
   stackedCount: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingVertical: spacing.sm },
-  hubTile: { flex: 1, paddingHorizontal: 0 },
-  // Equal thirds of a 320 pt screen are narrower than the longest label, so the tiles are sized by their labels.
-  narrowHubTile: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  equalHubTile: { flex: 1, paddingHorizontal: 0 },
+  fittedHubTile: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

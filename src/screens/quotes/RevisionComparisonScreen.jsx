@@ -2,26 +2,17 @@ import { useState } from "react";
 import { EmptyState } from "../../components/EmptyState";
 import { FilterChips } from "../../components/FilterChips";
 import { Header } from "../../components/Header";
-import { IconTile } from "../../components/IconTile";
 import { PagedList } from "../../components/PagedList";
-import { Row } from "../../components/Row";
 import { PendingScreen, Screen } from "../../components/Screen";
 import { SectionHeader } from "../../components/Section";
-import { Text } from "../../components/Text";
 import { listRevisions } from "../../db/quoteLifecycle";
 import { listQuoteLines } from "../../db/quoteLines";
 import { compareRevisions } from "../../domain/revisionComparison";
 import { useFormat } from "../../state/appContext";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
-import { buildComparisonRows } from "./comparisonRows";
+import { buildComparisonRows } from "./buildComparisonRows";
+import { ComparisonRow } from "./ComparisonRow";
 import { ComparisonTotals } from "./ComparisonTotals";
-
-const GROUP_ICONS = {
-  added: { icon: "add", tone: "success" },
-  removed: { icon: "remove", tone: "danger" },
-  changed: { icon: "pencil", tone: "info" },
-  other: { icon: "options-outline", tone: "neutral" },
-};
 
 /** Compares the quote with the revision before it. The first revision is compared with the second. */
 async function loadComparison(db, quoteId) {
@@ -33,28 +24,6 @@ async function loadComparison(db, quoteId) {
   const before = await loadLines(revisions[afterIndex - 1]);
   const after = await loadLines(revisions[afterIndex]);
   return { revisions, before, after, comparison: compareRevisions(before, after) };
-}
-
-function ComparisonRow({ row }) {
-  const amount = row.amount && (
-    <Text variant="row" color={row.group === "removed" ? "textSecondary" : "text"} isFigure>
-      {row.amount}
-    </Text>
-  );
-  return (
-    <Row
-      accessible
-      title={row.title}
-      leading={<IconTile {...GROUP_ICONS[row.group]} size={28} isRound />}
-      trailing={amount}
-    >
-      {row.details.map((detail) => (
-        <Text key={detail} variant="secondary">
-          {detail}
-        </Text>
-      ))}
-    </Row>
-  );
 }
 
 export function RevisionComparisonScreen({ route }) {

@@ -35,8 +35,8 @@ export function ResultsChart({ months, currency }) {
 
   return (
     <View accessible role="img" aria-label={t("results.chartLabel")} style={styles.chart}>
-      <Text variant="chip" color="textSecondary" isFigure>
-        {formatMoney(maxAmount, currency)}
+      <Text variant="chip" color="textSecondary" style={styles.scale}>
+        {t("results.highestMonth", { amount: formatMoney(maxAmount, currency) })}
       </Text>
       <Svg width="100%" height={CHART_HEIGHT}>
         {GRID_LINE_OFFSETS.map((y) => (
@@ -73,8 +73,9 @@ export function ResultsChart({ months, currency }) {
 
 const styles = StyleSheet.create({
   chart: { gap: spacing.xs },
+  scale: { textAlign: "right" },
   labels: { flexDirection: "row" },
   column: { flex: 1, alignItems: "center" },
   // Wider than one of twelve columns: a label overflows into its unlabelled neighbours instead of wrapping.
-  label: { width: 42, maxWidth: 42 },
+  label: { width: 42 },
 });
