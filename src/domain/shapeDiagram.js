@@ -100,12 +100,11 @@ function formatOutline(points, isCircle) {
 /**
  * Lays a shape out to proportion in a `width` × `height` box. Dimensions may be missing or invalid.
  * `labels` maps a dimension key to its text; a key without a label gets no dimension line.
- * Returns `{ outlinePath, guidePath, isFilled, fontSize, dimensions: [{ key, linePath, label }] }`, with SVG path data.
+ * Returns `{ outlinePath, guidePath, openingPath, isFilled, fontSize, dimensions: [{ key, linePath, label }] }`.
  * A label is `{ text, x, y, width, height }` around its centre. `fontSize` shrinks if the labels would not fit.
  */
 export function layoutShapeDiagram(measurement, { width, height, labels = {}, fontSize = 13 }) {
-  const { shape, dimensions, hasHeight = hasRunHeight(measurement) } = measurement;
-  const figure = buildShapeFigure({ shape, dimensions, hasHeight });
+  const figure = buildShapeFigure({ hasHeight: hasRunHeight(measurement), ...measurement });
   const metrics = fitLabels(figure.spans, labels, { width, height, fontSize });
   const { margins, labelHeight } = metrics;
 
@@ -129,6 +128,7 @@ export function layoutShapeDiagram(measurement, { width, height, labels = {}, fo
   return {
     outlinePath: formatOutline(figure.points.map(scalePoint), figure.isCircle),
     guidePath: figure.guides.map((guide) => formatPolyline(guide.map(scalePoint))).join(""),
+    openingPath: figure.openings.map((opening) => formatOutline(opening.map(scalePoint))).join(""),
     isFilled: figure.isFilled,
     fontSize: metrics.fontSize,
     dimensions: spans.map((span) => layoutDimension(span, { ...metrics, spans, box, width })),

@@ -34,8 +34,10 @@ function buildBox({ a, b }) {
   return { points: createBox(a, b), spans: [createSpan("a", "top", 0, a), createSpan("b", "left", 0, b)] };
 }
 
-// A depth that is too large is drawn clamped, since the outline would otherwise cross itself while it is typed.
-const MAX_DEPTH_RATIO = 0.95;
+// A depth that is not smaller than the legs is drawn smaller, since the outline would otherwise cross itself.
+function getDrawnDepth(depth, shortestLeg) {
+  return depth < shortestLeg ? depth : shortestLeg * 0.7;
+}
 
 // prettier-ignore
 const FIGURE_BUILDERS = {
@@ -61,14 +63,14 @@ const FIGURE_BUILDERS = {
     };
   },
   L: ({ a, b, d: depth }) => {
-    const d = Math.min(depth, Math.min(a, b) * MAX_DEPTH_RATIO);
+    const d = getDrawnDepth(depth, Math.min(a, b));
     return {
       points: [[0, 0], [a, 0], [a, d], [d, d], [d, b], [0, b]],
       spans: [createSpan("a", "top", 0, a), createSpan("b", "left", 0, b), createSpan("d", "right", 0, d)],
     };
   },
   U: ({ a, b, c, d: depth }) => {
-    const d = Math.min(depth, Math.min(a, c) * MAX_DEPTH_RATIO, b / 2);
+    const d = Math.min(getDrawnDepth(depth, Math.min(a, c)), b / 2);
     return {
       points: [[0, 0], [b, 0], [b, c], [b - d, c], [b - d, d], [d, d], [d, a], [0, a]],
       spans: [
@@ -95,19 +97,36 @@ function buildUnfoldedRun(shape, sizes) {
   return { points: createBox(x, sizes.h), guides, spans: [...spans, createSpan("h", "right", 0, sizes.h)] };
 }
 
+// Openings have no position, so each kind is drawn once, centred in an equal share of the width and clamped to it.
+function buildOpenings(openings, width, height) {
+  const shareWidth = width / openings.length;
+  return openings.flatMap((opening, index) => {
+    if (!(opening.width > 0 && opening.height > 0)) return [];
+    const openingWidth = Math.min(opening.width, shareWidth);
+    const openingHeight = Math.min(opening.height, height);
+    const left = index * shareWidth + (shareWidth - openingWidth) / 2;
+    const top = (height - openingHeight) / 2;
+    return [createBox(openingWidth, openingHeight).map(([x, y]) => [left + x, top + y])];
+  });
+}
+
 /**
- * Returns the shape's geometry in cm from its top left corner: `{ width, height, points, guides, spans, isFilled,
- * isCircle }`. A span `{ key, side, start, end }` is the extent of one dimension along one side of the bounding box.
+ * Returns the shape's geometry in cm from its top left corner: `{ width, height, points, guides, openings, spans,
+ * isFilled, isCircle }`. A span `{ key, side, start, end }` is one dimension's extent along a side of the bounding box.
  */
-export function buildShapeFigure({ shape, dimensions, hasHeight }) {
+export function buildShapeFigure({ shape, dimensions, hasHeight, openings = [] }) {
   const sizes = getDrawnSizes(shape, dimensions, hasHeight);
-  const figure = hasHeight && isRunShape(shape) ? buildUnfoldedRun(shape, sizes) : FIGURE_BUILDERS[shape](sizes);
+  const isUnfolded = hasHeight && isRunShape(shape);
+  const figure = isUnfolded ? buildUnfoldedRun(shape, sizes) : FIGURE_BUILDERS[shape](sizes);
+  const width = Math.max(...figure.points.map(([x]) => x));
+  const height = Math.max(...figure.points.map(([, y]) => y));
   return {
+    width,
+    height,
     guides: [],
+    openings: isUnfolded || shape === "rectangle" ? buildOpenings(openings, width, height) : [],
     isFilled: true,
     isCircle: false,
-    width: Math.max(...figure.points.map(([x]) => x)),
-    height: Math.max(...figure.points.map(([, y]) => y)),
     ...figure,
   };
 }

@@ -3,7 +3,7 @@ import { getDimensionKeys, getRunSegmentKeys, hasRunHeight } from "../domain/sha
 
 const DIMENSION_NAMES = {
   length: { a: "length" },
-  rectangle: { a: "width", b: "height" },
+  rectangle: { a: "width", b: "rectangleHeight" },
   perimeter: { a: "length", b: "width" },
   triangle: { a: "base" },
   trapezoid: { a: "base", b: "top" },

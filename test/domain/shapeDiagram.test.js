@@ -70,6 +70,12 @@ test("draws an empty rectangle in default proportions", () => {
   expect(width / height).toBeCloseTo(1.5, 2);
 });
 
+test("draws an opening to the same scale as its wall", () => {
+  const wall = { shape: "rectangle", dimensions: { a: "300", b: "144" }, openings: [{ width: "90", height: "100" }] };
+  const { left, right, top, bottom } = getBounds(layoutShapeDiagram(wall, { width: 306, height: 150 }).openingPath);
+  expect([right - left, bottom - top]).toEqual([90, 100]);
+});
+
 test("labels every dimension once", () => {
   assertForAllDiagrams(({ layout, keys }) => {
     expect(layout.dimensions.map(({ key }) => key).sort()).toEqual([...keys].sort());

@@ -31,7 +31,13 @@ const styles = StyleSheet.create({
   compactDiagram: { marginVertical: 2 },
   summary: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.sm },
   compactSummary: { paddingVertical: spacing.xs },
-  shortCard: { flexDirection: "row", flexWrap: "wrap", alignContent: "stretch", gap: spacing.sm, padding: spacing.xs },
-  shortDiagram: { flexGrow: 1, flexBasis: 130, minHeight: 84 },
-  shortSummary: { flexDirection: "column", flexWrap: "nowrap", justifyContent: "center", rowGap: 0, maxWidth: "100%" },
+  shortCard: { flexDirection: "row", gap: spacing.xs, padding: spacing.xs },
+  shortDiagram: { flex: 1, minWidth: 80, minHeight: 84 },
+  shortSummary: {
+    flexShrink: 1,
+    flexDirection: "column",
+    flexWrap: "nowrap",
+    justifyContent: "center",
+    paddingRight: spacing.xs,
+  },
 });

@@ -7,7 +7,7 @@ import { useFormat } from "../../state/appContext";
 import { spacing } from "../../theme/tokens";
 import { useEditorState } from "./editorStore";
 import { describeFieldError, getFieldName } from "./fieldText";
-import { MAX_DOCKED_FONT_SCALE } from "./useEditorLayout";
+import { MAX_EDITOR_FONT_SCALE } from "./useEditorLayout";
 
 function getMessage({ form, visibleErrors }, format) {
   const invalidFields = listFormFields(form).filter(({ field }) => visibleErrors[field]);
@@ -33,7 +33,7 @@ export function FieldError() {
         role="alert"
         variant="secondary"
         color="danger"
-        maxFontSizeMultiplier={MAX_DOCKED_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_EDITOR_FONT_SCALE}
         style={styles.text}
       >
         {message}

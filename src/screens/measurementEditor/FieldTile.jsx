@@ -4,16 +4,18 @@ import { Touchable } from "../../components/Touchable";
 import { evaluateSum, hasOperator } from "../../domain/sumInput";
 import { useFormat } from "../../state/appContext";
 import { radii, spacing } from "../../theme/tokens";
+import { useLayout } from "../../theme/useLayout";
 import { createStyleHook } from "../../theme/useTheme";
 import { useEditorDispatch, useEditorState } from "./editorStore";
 import { formatKeypadText } from "./fieldText";
-import { MAX_DOCKED_FONT_SCALE, useEditorLayout } from "./useEditorLayout";
+import { MAX_EDITOR_FONT_SCALE, useEditorLayout } from "./useEditorLayout";
 
 /** One keypad field. A sum shows its result beside the name, and its end stays visible however long it grows. */
-export function FieldTile({ field, name, minWidth, onLayout }) {
+export function FieldTile({ field, name, onLayout }) {
   const styles = useStyles();
   const format = useFormat();
   const { isCompact } = useEditorLayout();
+  const { isNarrow } = useLayout();
   const dispatch = useEditorDispatch();
   const text = useEditorState(({ form }) => form.texts[field] ?? "");
   const isActive = useEditorState(({ form }) => form.activeField === field);
@@ -31,12 +33,17 @@ export function FieldTile({ field, name, minWidth, onLayout }) {
       style={[
         styles.tile,
         isCompact && styles.compact,
-        { minWidth },
+        isNarrow && styles.narrow,
         isActive && styles.active,
         isInvalid && styles.invalid,
       ]}
     >
-      <Text variant="secondary" numberOfLines={1} maxFontSizeMultiplier={MAX_DOCKED_FONT_SCALE}>
+      <Text
+        variant={isNarrow ? "chip" : "secondary"}
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_EDITOR_FONT_SCALE}
+      >
         {caption}
       </Text>
       <View style={styles.valueRow}>
@@ -45,7 +52,7 @@ export function FieldTile({ field, name, minWidth, onLayout }) {
           isFigure
           numberOfLines={1}
           ellipsizeMode="head"
-          maxFontSizeMultiplier={MAX_DOCKED_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_EDITOR_FONT_SCALE}
           style={[styles.value, isReplacing && styles.selection]}
         >
           {shownText}
@@ -58,6 +65,7 @@ export function FieldTile({ field, name, minWidth, onLayout }) {
 
 const useStyles = createStyleHook((colors) => ({
   tile: {
+    flexGrow: 1,
     maxWidth: 260,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
@@ -67,9 +75,11 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.field,
   },
   compact: { paddingVertical: 1 },
+  narrow: { paddingHorizontal: 5 },
   active: { borderColor: colors.accent },
   invalid: { borderColor: colors.danger },
-  valueRow: { minHeight: 24, flexDirection: "row", alignItems: "center" },
+  // Wide enough for three digits and the caret, so that the tiles do not move while a usual size is typed.
+  valueRow: { minWidth: 38, minHeight: 24, flexDirection: "row", alignItems: "center" },
   value: { flexShrink: 1 },
   selection: { borderRadius: 4, overflow: "hidden", backgroundColor: colors.tones.accent.fill },
   caret: { width: 2, height: 18, marginLeft: 1, borderRadius: 1, backgroundColor: colors.accent },

@@ -8,9 +8,6 @@ import { useEditorDispatch, useEditorState } from "./editorStore";
 import { getFieldName } from "./fieldText";
 import { FieldTile } from "./FieldTile";
 
-const TILE_GAP = 6;
-const MIN_TILE_WIDTH = 56;
-
 /** Returns the scroll view's `ref` and `getLayoutHandler(field)`, which together keep `activeField` centred. */
 function useActiveFieldScroll(activeField, viewportWidth) {
   const ref = useRef(null);
@@ -40,7 +37,6 @@ export function FieldTiles() {
   const [scrollRef, getLayoutHandler] = useActiveFieldScroll(activeField, viewportWidth);
 
   const fields = listFormFields({ shape, hasHeight, openingCount });
-  const equalWidth = (viewportWidth - 2 * spacing.lg + TILE_GAP) / fields.length - TILE_GAP;
 
   return (
     <ScrollView
@@ -56,7 +52,7 @@ export function FieldTiles() {
           <FieldTile
             field={entry.field}
             name={getFieldName(entry, shape, format)}
-            minWidth={Math.max(equalWidth, MIN_TILE_WIDTH)}
+
             onLayout={getLayoutHandler(entry.field)}
           />
           {entry.part === "count" && (
@@ -76,5 +72,5 @@ export function FieldTiles() {
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, flexShrink: 0 },
-  content: { alignItems: "center", gap: TILE_GAP, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1, alignItems: "center", gap: 6, paddingHorizontal: spacing.lg },
 });

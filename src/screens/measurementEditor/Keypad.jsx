@@ -7,7 +7,7 @@ import { fonts, radii, sizes } from "../../theme/tokens";
 import { createStyleHook } from "../../theme/useTheme";
 import { useEditorDispatch, useEditorState } from "./editorStore";
 import { formatKeypadText } from "./fieldText";
-import { MAX_DOCKED_FONT_SCALE, useEditorLayout } from "./useEditorLayout";
+import { MAX_EDITOR_FONT_SCALE, useEditorLayout } from "./useEditorLayout";
 
 const KEYS = ["7", "8", "9", "backspace", "4", "5", "6", "+", "1", "2", "3", "-", ".", "0"];
 const KEY_NAMES = { backspace: "backspace", "+": "plus", "-": "minus", ".": "separator" };
@@ -70,7 +70,7 @@ export function Keypad({ onSaveAndNext }) {
           {key === "backspace" ? (
             <Icon name="backspace-outline" size={24} />
           ) : (
-            <Text maxFontSizeMultiplier={MAX_DOCKED_FONT_SCALE} style={styles.digit}>
+            <Text maxFontSizeMultiplier={MAX_EDITOR_FONT_SCALE} style={styles.digit}>
               {formatKeypadText(key, locale)}
             </Text>
           )}

@@ -5,7 +5,7 @@ import { formatDimension, getDimensionName, getShapeName } from "../../i18n/meas
 import { useFormat } from "../../state/appContext";
 import { ShapeDiagram } from "../measurements/ShapeDiagram";
 import { useEditorState } from "./editorStore";
-import { MAX_DOCKED_FONT_SCALE, useEditorLayout } from "./useEditorLayout";
+import { MAX_EDITOR_FONT_SCALE, useEditorLayout } from "./useEditorLayout";
 
 /** The diagram of the form, as large as its `style` allows. An empty dimension is labelled with its name. */
 export function LiveDiagram({ style }) {
@@ -14,7 +14,7 @@ export function LiveDiagram({ style }) {
   const { isShort } = useEditorLayout();
   const [size, setSize] = useState(null);
   const { shape, hasHeight, activeField } = useEditorState((state) => state.form);
-  const dimensions = useEditorState((state) => state.measurement.dimensions);
+  const { dimensions, openings } = useEditorState((state) => state.measurement);
   const errors = useEditorState((state) => state.visibleErrors);
 
   function getLabel(key) {
@@ -34,11 +34,11 @@ export function LiveDiagram({ style }) {
       {size?.width > 0 && (
         <View style={StyleSheet.absoluteFill}>
           <ShapeDiagram
-            measurement={{ shape, dimensions, hasHeight }}
+            measurement={{ shape, dimensions, openings, hasHeight }}
             width={size.width}
             height={size.height}
             labels={Object.fromEntries(getDimensionKeys(shape, hasHeight).map((key) => [key, getLabel(key)]))}
-            fontSize={isShort ? 12 : 13 * Math.min(fontScale, MAX_DOCKED_FONT_SCALE)}
+            fontSize={isShort ? 12 : 13 * Math.min(fontScale, MAX_EDITOR_FONT_SCALE)}
             activeKey={activeField}
             invalidKeys={Object.keys(errors)}
             strokeWidth={2}

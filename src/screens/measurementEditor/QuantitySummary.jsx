@@ -6,7 +6,7 @@ import { getShapeUnits } from "../../domain/shapes";
 import { useFormat } from "../../state/appContext";
 import { spacing } from "../../theme/tokens";
 import { useEditorDispatch, useEditorState } from "./editorStore";
-import { useEditorLayout } from "./useEditorLayout";
+import { MAX_EDITOR_FONT_SCALE, useEditorLayout } from "./useEditorLayout";
 
 const UNITS_BY_BASIS = { area: "m2", run: "m", edge: "m" };
 
@@ -35,10 +35,15 @@ function LiveQuantity() {
 
   return (
     <View accessible aria-live="polite" style={styles.quantity}>
-      <Text variant={isShort ? "heading" : "title"} color={isValid ? "text" : "textSecondary"} isFigure>
+      <Text
+        variant={isShort ? "heading" : "title"}
+        color={isValid ? "text" : "textSecondary"}
+        isFigure
+        maxFontSizeMultiplier={MAX_EDITOR_FONT_SCALE}
+      >
         {quantity}
       </Text>
-      <Text variant="secondary" isFigure>
+      <Text variant="secondary" isFigure maxFontSizeMultiplier={MAX_EDITOR_FONT_SCALE}>
         {caption}
       </Text>
     </View>
@@ -83,5 +88,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  quantity: { flexShrink: 1 },
+  quantity: { maxWidth: "100%" },
 });

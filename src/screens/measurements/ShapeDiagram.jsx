@@ -39,6 +39,8 @@ export function ShapeDiagram({
   const colors = useColors();
   const layout = layoutShapeDiagram(measurement, { width, height, labels, fontSize });
 
+  const dashedStroke = { stroke: colors.accent, strokeWidth: strokeWidth / 2, strokeDasharray: "4 3" };
+
   function getDimensionColors(key) {
     if (invalidKeys.includes(key)) return { line: colors.danger, fill: colors.dangerFill, text: colors.onFill };
     if (key === activeKey) return { line: colors.accent, fill: colors.accentFill, text: colors.onFill };
@@ -55,9 +57,8 @@ export function ShapeDiagram({
         strokeWidth={layout.isFilled ? strokeWidth : strokeWidth * 1.75}
         strokeLinejoin="round"
       />
-      {layout.guidePath !== "" && (
-        <Path d={layout.guidePath} stroke={colors.accent} strokeWidth={strokeWidth / 2} strokeDasharray="4 3" />
-      )}
+      {layout.guidePath !== "" && <Path d={layout.guidePath} {...dashedStroke} />}
+      {layout.openingPath !== "" && <Path d={layout.openingPath} fill={colors.card} {...dashedStroke} />}
       {layout.dimensions.map(({ key, linePath }) => (
         <Path key={key} d={linePath} stroke={getDimensionColors(key).line} strokeWidth={key === activeKey ? 2 : 1} />
       ))}
