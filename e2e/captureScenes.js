@@ -1,7 +1,7 @@
 import path from "node:path";
-import { test } from "@playwright/test";
 import { waitUntilIdle } from "./support/openApp";
 import { emulatePhone, PHONES } from "./support/phones";
+import { test } from "./support/sceneTest";
 import { listScenes, runScene } from "./support/scenes";
 
 const outputDirectory = process.env.SCREENSHOT_DIRECTORY ?? "screenshots";

@@ -1,6 +1,7 @@
-import { expect, test } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { findLayoutProblems } from "./support/findLayoutProblems";
 import { emulatePhone, PHONES } from "./support/phones";
+import { test } from "./support/sceneTest";
 import { listScenes, runScene } from "./support/scenes";
 
 // Turkish on the narrowest phone is the hardest case: its words are the longest.
