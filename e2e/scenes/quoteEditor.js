@@ -67,7 +67,7 @@ export const scenes = [
   },
   {
     name: "longValues",
-    async prepare({ app, ids, load }) {
+    prepare: async ({ app, ids, load }) => {
       const quoteId = await load("actions/startQuote").startQuote(app, { customerId: ids.customers.longName });
       const description = "Laminated safety glass, 10 + 10 mm, polished edges, low iron";
       await load("db/quoteLines").addQuoteLines(app.db, quoteId, [
@@ -81,7 +81,7 @@ export const scenes = [
   },
   {
     name: "measurementChanged",
-    async prepare({ app, ids, load }) {
+    prepare: async ({ app, ids, load }) => {
       const { getMeasurement, updateMeasurement } = load("db/measurements");
       const measurement = await getMeasurement(app.db, ids.measurements.front);
       await updateMeasurement(app.db, measurement.id, { ...measurement, pieceCount: 4 });

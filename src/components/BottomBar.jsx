@@ -11,8 +11,10 @@ const useStyles = createStyleHook((colors) => ({
   bar: {
     gap: spacing.sm,
     marginHorizontal: spacing.md,
-    padding: 10,
+    padding: 9,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.raised,
     boxShadow: shadows.raised,
   },

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 import { sizes, spacing } from "../theme/tokens";
 import { createStyleHook } from "../theme/useTheme";
@@ -7,8 +8,15 @@ import { Touchable } from "./Touchable";
 /** A scrolling row of choices, for more `options` (`{ value, label }`) than a SegmentedControl holds. */
 export function FilterChips({ label, options, value, onChange }) {
   const styles = useStyles();
+  const scrollRef = useRef(null);
+
+  function scrollIntoView({ nativeEvent }) {
+    scrollRef.current?.scrollTo({ x: Math.max(nativeEvent.layout.x - sizes.touchTarget * 2, 0), animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -25,6 +33,7 @@ export function FilterChips({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={isSelected ? scrollIntoView : undefined}
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>

@@ -28,7 +28,11 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => selectOption(option)}
-            style={[styles.segment, !option.icon && styles.textSegment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              option.icon ? styles.iconSegment : styles.textSegment,
+              isSelected && styles.selected,
+            ]}
           >
             {typeof option.icon === "string" ? <Icon name={option.icon} color={color} /> : option.icon?.(color)}
             <Text variant={option.icon ? "chip" : "label"} color={color} isCentered maxFontSizeMultiplier={1.4}>
@@ -54,6 +58,7 @@ const useStyles = createStyleHook((colors) => ({
     padding: spacing.xs,
     borderRadius: radii.field,
   },
+  iconSegment: { flexBasis: 0, paddingHorizontal: 0 },
   textSegment: { paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.selectedSegment, boxShadow: shadows.glow },
 }));

@@ -26,15 +26,19 @@ const TOAST_TYPES = {
   error: (toast) => <ToastCard icon="alert" tone="danger" toast={toast} />,
 };
 
-// Below the header, so that a toast never covers the back button.
-const HEADER_HEIGHT = 60;
-
+/** Toasts appear over the header, where they hide no content, and taps pass through them to its buttons. */
 export function ToastHost() {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_TYPES} topOffset={insets.top + HEADER_HEIGHT} />;
+  return (
+    <View style={styles.layer}>
+      <Toast config={TOAST_TYPES} topOffset={insets.top} swipeable={false} />
+    </View>
+  );
 }
 
 const useStyles = createStyleHook((colors) => ({
+  layer: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
   card: {
     width: "92%",
     maxWidth: 480,

@@ -15,7 +15,8 @@ export function FormField({ form, name, nextName, onSubmit, ...props }) {
       value={value}
       error={fieldState.error?.message}
       onChangeText={onChange}
-      onBlur={onBlur}
+      // Passing through an untouched field is not an error. Submitting still validates it.
+      onBlur={fieldState.isDirty ? onBlur : undefined}
       {...(props.type !== "multiline" && returnKeyProps)}
       {...props}
     />

@@ -59,7 +59,7 @@ export function AddLineButtons() {
             {...buttonProps}
             label={t("quoteEditor.measure")}
             icon="resize-outline"
-            onPress={() => navigation.navigate("MeasurementEditor", { jobId, quoteId })}
+            onPress={() => navigation.navigate("MeasurementEditor", { quoteId })}
           />
           <Button {...buttonProps} label={t("quoteEditor.addItem")} icon="add" onPress={addItem} />
         </ButtonRow>

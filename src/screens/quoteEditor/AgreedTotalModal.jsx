@@ -12,14 +12,14 @@ import { useApp } from "../../state/appContext";
 import { useAction } from "../../state/useAction";
 import { TotalsRow } from "./TotalsRow";
 
-/** Returns the result of calculateAgreedTotal for the typed `text`, or `{ message }`. */
+/** Returns the result of calculateAgreedTotal for the typed `text`, or `{ message, errorCode }`. */
 function evaluateInput(quote, text, format) {
   const { data: agreedTotal, error } = createAgreedTotalRule(format).safeParse(text);
   if (error) return { message: error.issues[0].message };
   const result = calculateAgreedTotal(quote, agreedTotal);
   if (!result.errorCode) return result;
   const limit = format.formatMoney(result.limit, quote.currency);
-  return { message: format.t(`agreedTotal.errors.${result.errorCode}`, { limit }) };
+  return { message: format.t(`agreedTotal.errors.${result.errorCode}`, { limit }), errorCode: result.errorCode };
 }
 
 /** Sets the discount so that the total, VAT included, is the figure that the customer agreed to. */
@@ -28,7 +28,7 @@ export function AgreedTotalModal({ quote, onClose }) {
   const { t, formatAmount, formatMoney } = format;
   const [text, setText] = useState("");
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { message, changes, totals, remainingMargin } = evaluateInput(quote, text, format);
+  const { message, errorCode, changes, totals, remainingMargin } = evaluateInput(quote, text, format);
   const isBelowOwnPrices = Boolean(changes) && roundMoney(remainingMargin).lt(0);
 
   const [save] = useAction(async () => {
@@ -50,7 +50,8 @@ export function AgreedTotalModal({ quote, onClose }) {
         label={t("agreedTotal.field")}
         suffix={quote.currency}
         hint={t("agreedTotal.hint", { total: formatMoney(getAgreedTotalRange(quote).maximumTotal, quote.currency) })}
-        error={isSubmitted ? message : undefined}
+        // A figure that is still too low may only be half typed.
+        error={isSubmitted || errorCode === "aboveTotal" ? message : undefined}
         value={text}
         autoFocus
         returnKeyType="done"

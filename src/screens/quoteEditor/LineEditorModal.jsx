@@ -9,11 +9,11 @@ import { SwitchRow } from "../../components/fields/SwitchRow";
 import { Sheet } from "../../components/modals/Sheet";
 import { addEditedLine } from "../../db/quoteEditing";
 import { calculateLineTotal } from "../../domain/quoteTotals";
-import { UNITS } from "../../domain/units";
 import { createLineSchema } from "../../forms/quoteSchemas";
 import { useValidatedForm } from "../../forms/useValidatedForm";
 import { useApp, useFormat, useSettings } from "../../state/appContext";
 import { useAction } from "../../state/useAction";
+import { getUnitOptions } from "../priceList/PriceItemFields";
 import { LineActions } from "./LineActions";
 import { TotalSummary } from "./TotalSummary";
 
@@ -45,7 +45,7 @@ function getMeasurementSource(line, unit) {
 /** Edits `line`, or adds it to the quote if it has no id yet. `isListPriceMissing` presets saving its price to the list. */
 export function LineEditorModal({ store, line, isListPriceMissing = false, onClose }) {
   const { db, format } = useApp();
-  const { t, formatInput, formatUnit } = format;
+  const { t, formatInput } = format;
   const { currency } = store.getState().quote;
   const listCurrency = useSettings((settings) => settings.currency);
   const isNew = line.id === undefined;
@@ -105,7 +105,7 @@ export function LineEditorModal({ store, line, isListPriceMissing = false, onClo
         />
         <SelectField
           label={t("quoteEditor.unit")}
-          options={UNITS.map((value) => ({ value, label: formatUnit(value) }))}
+          options={getUnitOptions(format)}
           value={unit}
           onChange={unitField.onChange}
         />

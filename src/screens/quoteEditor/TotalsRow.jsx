@@ -24,7 +24,10 @@ export function TotalsRow({ label, rate, note, amount, amountColor, onPress }) {
       </Text>
     </>
   );
-  const props = { "aria-label": `${[label, rate].filter(Boolean).join(" ")}: ${amount}`, style: styles.row };
+  const props = {
+    "aria-label": `${[label, rate].filter(Boolean).join(" ")}: ${amount}`,
+    style: [styles.row, onPress && styles.button],
+  };
   if (!onPress)
     return (
       <View accessible {...props}>
@@ -40,7 +43,7 @@ export function TotalsRow({ label, rate, note, amount, amountColor, onPress }) {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: sizes.touchTarget,
+    minHeight: 36,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
@@ -50,6 +53,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 2,
   },
+  button: { minHeight: sizes.touchTarget },
   label: {
     flexGrow: 1,
     flexShrink: 1,
