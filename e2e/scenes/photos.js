@@ -3,6 +3,8 @@ import { beginDrag, clickPhoto, dragPointer, getPhotoPoint, preparePlainPhoto } 
 const openBalcony = (ids) => ["PhotoEditor", { photoId: ids.photos[0] }];
 const openPhoto = (ids) => ["PhotoEditor", { photoId: ids.photoId }];
 const openJob = (ids) => ["Job", { jobId: ids.jobs.balcony }];
+const openDraft = (ids) => ["QuoteEditor", { quoteId: ids.quoteId }];
+const openMeasurement = (ids) => ["MeasurementEditor", { measurementId: ids.measurements.front }];
 const openEmptyJob = (ids) => ["Job", { jobId: ids.jobs.empty }];
 
 async function removePhotoFiles({ app, ids, load }) {
@@ -15,6 +17,21 @@ async function removePhotoFiles({ app, ids, load }) {
 async function damagePhotoFile({ app, ids, load }) {
   const { filePath } = await load("db/photos").getPhoto(app.db, ids.photos[0]);
   await app.services.files.writeBytes(load("domain/storagePaths").getStoragePath(filePath), new Uint8Array(8));
+}
+
+async function createDraftWithoutPhotos({ app, ids, load }) {
+  const owner = { customerId: ids.customers.noQuotes, jobId: ids.jobs.empty };
+  return { quoteId: await load("db/quotes").createDraft(app.db, owner) };
+}
+
+async function createDraftWithPhotos({ app, ids, load }) {
+  const quoteId = await load("db/quotes").createDraft(app.db, {
+    customerId: ids.customers.main,
+    jobId: ids.jobs.balcony,
+  });
+  await load("samplePhotos").addSamplePhoto(app, ids.jobs.balcony, "balcony");
+  await load("db/quotePhotos").setQuotePhotos(app.db, quoteId, [ids.photos[0]]);
+  return { quoteId };
 }
 
 async function dragOnPhoto(page, start, end) {
@@ -131,5 +148,27 @@ export const scenes = [
       await controls.evaluate(({ services }) => services.images.queueImage({ bytes: new Uint8Array(8) }));
       await pressInOrder(controls, ["photos.add", "photos.chooseFromGallery"]);
     },
+  },
+  {
+    name: "add-from-measurement",
+    route: openMeasurement,
+    steps: ({ press, t }) => press(t("measurementEditor.annotatePhoto")),
+  },
+  {
+    name: "add-job-photo",
+    route: openMeasurement,
+    steps: (controls) => pressInOrder(controls, ["measurementEditor.annotatePhoto", "photos.useJobPhoto"]),
+  },
+  {
+    name: "quote",
+    prepare: createDraftWithPhotos,
+    route: openDraft,
+    steps: ({ press, t }) => press(t("quoteEditor.photos")),
+  },
+  {
+    name: "quote-empty",
+    prepare: createDraftWithoutPhotos,
+    route: openDraft,
+    steps: ({ press, t }) => press(t("quoteEditor.photos")),
   },
 ];

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { createMeasurement } from "../../src/db/measurements";
 import { getPhoto, listJobPhotos } from "../../src/db/photos";
 import { updateSettings } from "../../src/db/settings";
 import { getStoragePath } from "../../src/domain/storagePaths";
@@ -27,6 +28,17 @@ test("a photo from the camera opens in the editor", async () => {
   await tap("Take a photo");
   const [photo] = await listJobPhotos(app.db, jobId);
   expect(getCurrentRoute()).toMatchObject({ name: "PhotoEditor", params: { photoId: photo.id } });
+});
+
+test("a measurement can be written on a photo that its job already has", async () => {
+  const photoId = await createTestPhoto(app, jobId);
+  const measurementId = await createMeasurement(app.db, { jobId, shape: "length", dimensions: { a: "445" } });
+  await renderApp(app);
+  await openRoute("MeasurementEditor", { measurementId });
+  await tap("Annotate photo");
+  await tap("Use a photo of this job");
+  await tap("Photo 1");
+  expect(getCurrentRoute()).toMatchObject({ name: "PhotoEditor", params: { photoId, measurementId } });
 });
 
 test("a double tap on the camera adds one photo", async () => {

@@ -1,3 +1,4 @@
+import { Skia } from "@shopify/react-native-skia";
 import { render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { App } from "../../App";
@@ -220,6 +221,15 @@ describe("leaving", () => {
     await openEditor([DOOR_LABEL]);
     await tap("Close");
     expect(getCurrentRoute().name).toBe("Home");
+  });
+
+  test("closing the editor releases the decoded photo", async () => {
+    const decode = jest.spyOn(Skia.Image, "MakeImageFromEncoded");
+    await openEditor();
+    const dispose = jest.spyOn(decode.mock.results[0].value, "dispose");
+    decode.mockRestore();
+    await tap("Close");
+    expect(dispose).toHaveBeenCalledTimes(1);
   });
 
   test("on a full disk Save shows the error and keeps the annotations", async () => {

@@ -7,6 +7,7 @@ import { PendingScreen, Screen } from "../../components/Screen";
 import { getJobTitle } from "../../i18n/jobText";
 import { getMeasurementTitle } from "../../i18n/measurementText";
 import { useFormat } from "../../state/appContext";
+import { ColorSchemeContext } from "../../theme/useTheme";
 import { EditorFrame } from "./editor/EditorFrame";
 import { PhotoEditor } from "./editor/PhotoEditor";
 import { useDeletePhoto } from "./editor/useDeletePhoto";
@@ -39,7 +40,9 @@ function PhotoEditorContent({ photoId, measurementId }) {
   if (query.isLoading) {
     return (
       <EditorFrame>
-        <LoadingState />
+        <ColorSchemeContext value="dark">
+          <LoadingState />
+        </ColorSchemeContext>
       </EditorFrame>
     );
   }
