@@ -23,7 +23,7 @@ async function addThirdRevision({ app: { db }, ids, load }) {
   const { deleteQuoteLine, listQuoteLines, updateQuoteLine, addQuoteLines } = load("db/quoteLines");
   const revisionId = await load("db/quoteLifecycle").createRevision(db, ids.quotes.revised);
   const [firstLine, secondLine, thirdLine] = await listQuoteLines(db, revisionId);
-  await updateQuoteLine(db, firstLine.id, { quantity: "21.5", unitPrice: "160" });
+  await updateQuoteLine(db, firstLine.id, { quantity: "21.5", wastePct: "12" });
   await deleteQuoteLine(db, secondLine.id);
   await addQuoteLines(db, revisionId, [{ ...thirdLine, quantity: "4", isOptional: true }]);
   await load("db/quotes").updateDraft(db, revisionId, { discountValue: "8", depositValue: "30" });

@@ -11,7 +11,7 @@ const MAX_PENDING_NOTIFICATIONS = 60;
 const lastReconciliations = new WeakMap();
 
 /** Returns the nearest quotes whose notification is still in the future. */
-export function listUpcomingExpiries(db, now) {
+function listUpcomingExpiries(db, now) {
   const today = toCalendarDate(now);
   const yesterday = addCalendarDays(today, -1);
   const firstValidUntil = getExpiryNotificationDate(yesterday) > now ? yesterday : today;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { spacing } from "../theme/tokens";
 import { Text } from "./Text";
 
-/** A label and its formatted `amount`, which moves to the next line instead of being truncated. */
+/** A label and its formatted `amount`, which moves to the next line if it needs over half of the row. */
 export function AmountRow({ leading, label, amount, isStrong }) {
   const variant = isStrong ? "row" : "body";
   return (
@@ -21,8 +21,8 @@ export function AmountRow({ leading, label, amount, isStrong }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.md },
-  label: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", columnGap: spacing.md },
+  label: { flexGrow: 1, flexBasis: "45%", flexDirection: "row", alignItems: "center", gap: spacing.sm },
   labelText: { flexShrink: 1 },
-  amount: { flexGrow: 1, textAlign: "right" },
+  amount: { marginLeft: "auto" },
 });

@@ -4,7 +4,7 @@ import { getPctFactor } from "./decimal";
 const ZERO = new Big(0);
 
 /** Multiplies instead of dividing by 100, because big.js rounds quotients and never rounds products. */
-export function calculatePercentage(amount, pct) {
+function calculatePercentage(amount, pct) {
   return new Big(amount).times(pct).times("0.01");
 }
 
@@ -17,7 +17,7 @@ export function isUnpricedLine(line) {
 }
 
 /** Whether the line's total is part of the subtotal. */
-export function isCountedLine(line) {
+function isCountedLine(line) {
   return !isSection(line) && !line.isOptional && !isUnpricedLine(line);
 }
 

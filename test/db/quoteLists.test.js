@@ -1,5 +1,5 @@
-import { listUpcomingExpiries } from "../../src/actions/expiryNotifications";
 import { updateCustomer } from "../../src/db/customers";
+import { listQuotesToNotify } from "../../src/db/expiryNotifications";
 import { updateJob } from "../../src/db/jobs";
 import { closeQuote, createRevision } from "../../src/db/quoteLifecycle";
 import { countOpenQuotes, listQuotes, listSentQuoteTotals } from "../../src/db/quoteLists";
@@ -104,7 +104,11 @@ describe("query plans", () => {
     ["a job's quotes", "quotesByJob", () => listPage({ jobId: "id", after })],
     ["the counts", "quotesByValidity", () => countOpenQuotes(db, TODAY)],
     ["results", "quotesBySendTime", () => listSentQuoteTotals(db, 0)],
-    ["upcoming expiries", "quotesByValidity", () => listUpcomingExpiries(db, new Date(2026, 2, 15))],
+    [
+      "upcoming expiries",
+      "quotesByValidity",
+      () => listQuotesToNotify(db, { firstValidUntil: TODAY, now: new Date(0), limit: 60 }),
+    ],
   ])("%s: one query on %s, with no scan, sort or line", async (_, indexName, load) => {
     const plans = await explainQueries(app, load);
 

@@ -3,15 +3,17 @@ import { AlertModal } from "../../components/modals/AlertModal";
 import { Text } from "../../components/Text";
 import { useFormat } from "../../state/appContext";
 import { radii, spacing } from "../../theme/tokens";
+import { useLayout } from "../../theme/useLayout";
 import { createStyleHook } from "../../theme/useTheme";
-
-const MAX_LISTED_LINES = 4;
 
 /** Offers the list prices in `differences`, from listPriceDifferences. Closes with `{ shouldUseListPrices }`. */
 export function ListPricesModal({ differences, onClose }) {
   const styles = useStyles();
   const { t, formatAmount } = useFormat();
-  const unlistedCount = differences.length - MAX_LISTED_LINES;
+  const { isNarrow } = useLayout();
+  // On a small phone more lines would push the buttons off the screen.
+  const listedCount = isNarrow ? 2 : 4;
+  const unlistedCount = differences.length - listedCount;
   const buttons = [
     { label: t("listPrices.use"), value: { shouldUseListPrices: true } },
     { label: t("listPrices.keep"), value: { shouldUseListPrices: false }, variant: "secondary" },
@@ -26,8 +28,8 @@ export function ListPricesModal({ differences, onClose }) {
       onClose={onClose}
     >
       <View style={styles.list}>
-        {differences.slice(0, MAX_LISTED_LINES).map(({ line, listPrice }) => (
-          <View key={line.id} style={styles.line}>
+        {differences.slice(0, listedCount).map(({ line, listPrice }) => (
+          <View key={line.id} style={!isNarrow && styles.line}>
             <Text variant="label" numberOfLines={2} style={styles.description}>
               {line.description}
             </Text>

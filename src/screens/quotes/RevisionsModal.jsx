@@ -1,6 +1,5 @@
 import { Button } from "../../components/Button";
 import { CardList } from "../../components/Card";
-import { IconTile } from "../../components/IconTile";
 import { Sheet } from "../../components/modals/Sheet";
 import { QuoteFigures } from "../../components/QuoteRow";
 import { Row } from "../../components/Row";
@@ -14,13 +13,6 @@ function RevisionRow({ revision, isOpen, onPress }) {
     <Row
       title={t("revisions.name", { revision: revision.revision })}
       subtitle={revision.sentAt ? t("revisions.sentOn", { date }) : t("revisions.startedOn", { date })}
-      leading={
-        <IconTile
-          icon={isOpen ? "checkmark" : "document-text-outline"}
-          tone={isOpen ? "accent" : "neutral"}
-          size={34}
-        />
-      }
       trailing={<QuoteFigures quote={revision} />}
       onPress={onPress}
     >
