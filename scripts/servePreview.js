@@ -6,11 +6,13 @@ const serveFiles = require("serve-handler");
 
 const previewRoot = path.join(__dirname, "..", "dev");
 const outputDirectory = path.join(previewRoot, "dist");
+// The pages in dev/public are for the dev server; the export uses Expo's own page.
+const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", EXPO_PUBLIC_FOLDER: "none" };
 
 execFileSync(
   process.execPath,
   [require.resolve("expo/bin/cli"), "export", "--platform", "web", "--no-minify", "--output-dir", outputDirectory],
-  { cwd: previewRoot, stdio: "inherit", env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
+  { cwd: previewRoot, stdio: "inherit", env },
 );
 
 createServer((request, response) => serveFiles(request, response, { public: outputDirectory, etag: true })).listen(
