@@ -59,6 +59,16 @@ export const scenes = [
   { name: "savedQuestion", route: "Backup", steps: pressBackUp },
   { name: "exportStorageFull", route: "Backup", faults: { isStorageFull: true }, steps: pressBackUp },
   {
+    name: "exportDamagedData",
+    route: "Backup",
+    async steps(controls) {
+      await controls.evaluate(({ services }) => {
+        services.sqlite.openDatabase = () => Promise.reject(new Error("database disk image is malformed"));
+      });
+      await pressBackUp(controls);
+    },
+  },
+  {
     name: "restoreProgress",
     route: "Backup",
     prepare: queueOwnBackup,

@@ -1,4 +1,7 @@
-// Checks for a database that came from a file, whose contents the app cannot take for granted.
+/** SQLite reports a damaged page only when a query reads it, so this can follow a successful open. */
+export function isCorruptionError(error) {
+  return /database disk image is malformed/.test(String(error?.message));
+}
 
 export async function assertIntegrity(db) {
   const { integrity_check: result } = await db.getFirst("PRAGMA integrity_check(1)");

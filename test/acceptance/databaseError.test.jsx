@@ -61,6 +61,22 @@ test("an unreadable database can be exported as it is", async () => {
   expect(await readSharedDatabase(services)).toEqual(UNREADABLE_BYTES);
 });
 
+test("a database that opens but has a damaged page can be exported as it is", async () => {
+  const { db, services } = await createTestApp();
+  const { rootpage: pageNumber } = await db.getFirst("SELECT rootpage FROM sqlite_schema WHERE name = 'kitItems'");
+  await db.close();
+  const bytes = await services.files.readBytes("storage/data/tapeline.db");
+  await services.files.writeBytes(
+    "storage/data/tapeline.db",
+    bytes.fill(1, (pageNumber - 1) * 4096, pageNumber * 4096),
+  );
+  await renderApp({ services });
+  await openRoute("Backup");
+  await tap("Back up now");
+  await tap("Export a copy");
+  expect(services.sharing.shares).toMatchObject([{ fileName: "Tapeline-recovery-2026-03-15.zip" }]);
+});
+
 test("a backup can be restored over an unreadable database", async () => {
   await restoreOverUnreadableDatabase();
   expect(await screen.findAllByRole("button", { name: /Harbour Café/ })).toHaveLength(2);

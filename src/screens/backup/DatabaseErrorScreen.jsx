@@ -1,4 +1,3 @@
-import { Banner } from "../../components/Banner";
 import { BottomBar } from "../../components/BottomBar";
 import { Button } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
@@ -41,7 +40,6 @@ export function DatabaseErrorScreen({ error, onRetry }) {
         title={t(`databaseError.titles.${cause}`)}
         message={t(`databaseError.messages.${cause}`)}
       />
-      <Banner tone="success" icon="shield-checkmark-outline" message={t("databaseError.nothingDeleted")} />
       <OptionCard
         icon="share-outline"
         title={t("backup.exportCopy")}

@@ -16,7 +16,7 @@ const RECORD_ICONS = {
 
 function CountRow({ recordType, count, currentCount }) {
   const { t, formatDecimal } = useFormat();
-  const { isStacked } = useLayout();
+  const { isNarrow, isStacked } = useLayout();
   const name = t(`backup.records.${recordType}`);
   const backup = formatDecimal(count);
   const current = currentCount === undefined ? null : formatDecimal(currentCount);
@@ -26,7 +26,7 @@ function CountRow({ recordType, count, currentCount }) {
       aria-label={current === null ? `${name}: ${backup}` : t("backup.comparison", { name, backup, current })}
       style={styles.row}
     >
-      {!isStacked && <Icon name={RECORD_ICONS[recordType]} color="textSecondary" />}
+      {!isNarrow && <Icon name={RECORD_ICONS[recordType]} color="textSecondary" />}
       <Text style={isStacked ? styles.stackedName : styles.name}>{name}</Text>
       {current !== null && (
         <Text color="textSecondary" isFigure style={styles.count}>

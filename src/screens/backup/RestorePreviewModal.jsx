@@ -10,14 +10,11 @@ export function RestorePreviewModal({ stagedRestore, onClose }) {
   const { createdAt, counts, currentCounts, hasCurrentData, hasMissingFiles } = stagedRestore;
 
   const footer = (
-    <>
-      <Button
-        label={hasCurrentData ? t("backup.replaceConfirm") : t("backup.restoreConfirm")}
-        variant={hasCurrentData ? "danger" : "primary"}
-        onPress={() => onClose(true)}
-      />
-      <Button label={t("common.cancel")} variant="plain" onPress={() => onClose(false)} />
-    </>
+    <Button
+      label={hasCurrentData ? t("backup.replaceConfirm") : t("backup.restoreConfirm")}
+      variant={hasCurrentData ? "danger" : "primary"}
+      onPress={() => onClose(true)}
+    />
   );
   return (
     <Sheet

@@ -2,6 +2,8 @@ import { createBackup, createRawBackup, shareBackup } from "../../actions/create
 import { AlertModal } from "../../components/modals/AlertModal";
 import { runWithProgress } from "../../components/modals/ProgressModal";
 import { recordBackup } from "../../db/backups";
+import { isCorruptionError } from "../../db/databaseChecks";
+import { DATA_DIRECTORY } from "../../domain/storagePaths";
 import { showToast } from "../../state/toasts";
 
 /** No platform reports what happened in the share sheet, so the user says whether the file was saved. */
@@ -21,15 +23,6 @@ async function shareUntilAnswered(app, showModal, backup) {
   return answer === "shareAgain" ? shareUntilAnswered(app, showModal, backup) : answer === "saved";
 }
 
-export async function runExportFlow(app, showModal) {
-  const { t } = app.format;
-  const content = { icon: "archive-outline", title: t("backup.exporting"), message: t("backup.progressHint") };
-  const backup = await runWithProgress(showModal, content, (taskOptions) => createBackup(app, taskOptions));
-  if (!backup || !(await shareUntilAnswered(app, showModal, backup))) return;
-  await recordBackup(app.db, backup.createdAt);
-  showToast(t("backup.saved"));
-}
-
 /** Shares the files of a data `directory` whose database cannot be opened. */
 export async function runRawExportFlow(app, showModal, directory) {
   const { t } = app.format;
@@ -38,4 +31,33 @@ export async function runRawExportFlow(app, showModal, directory) {
     createRawBackup(app, directory, taskOptions),
   );
   if (backup) await shareBackup(app, backup.archivePath);
+}
+
+async function offerRawExport(app, showModal) {
+  const { t } = app.format;
+  const shouldExport = await showModal(AlertModal, {
+    icon: "alert-circle-outline",
+    tone: "danger",
+    title: t("backup.damagedDataTitle"),
+    message: t("backup.damagedDataMessage"),
+    buttons: [
+      { label: t("backup.exportCopy"), value: true },
+      { label: t("common.notNow"), variant: "plain" },
+    ],
+  });
+  if (shouldExport) await runRawExportFlow(app, showModal, DATA_DIRECTORY);
+}
+
+export async function runExportFlow(app, showModal) {
+  const { t } = app.format;
+  const content = { icon: "archive-outline", title: t("backup.exporting"), message: t("backup.progressHint") };
+  try {
+    const backup = await runWithProgress(showModal, content, (taskOptions) => createBackup(app, taskOptions));
+    if (!backup || !(await shareUntilAnswered(app, showModal, backup))) return;
+    await recordBackup(app.db, backup.createdAt);
+    showToast(t("backup.saved"));
+  } catch (error) {
+    if (!isCorruptionError(error)) throw error;
+    await offerRawExport(app, showModal);
+  }
 }
