@@ -28,7 +28,8 @@ export async function pickPriceFile({ db, services: { files } }) {
 
 /** Adds the result of readPriceSheets to a picked `file`. */
 export async function readPriceFile(file, { encoding, onProgress }) {
-  return { ...file, ...(await readPriceSheets(file.bytes, { fileName: file.name, encoding, onProgress })) };
+  const content = await readPriceSheets(file.bytes, { fileName: file.name, encoding, onProgress });
+  return { ...file, ...content, isEncodingChosen: encoding !== undefined };
 }
 
 /** Resolves to the plan of planPriceImport for `sheet`, with its `questions`, `missingFields` and all `rowErrors`. */

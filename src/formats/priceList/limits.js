@@ -14,5 +14,6 @@ export function assertFileSize(byteCount) {
 
 /** `allowance` admits title and header rows while the header's position is not yet known. */
 export function assertRowCount(rowCount, allowance = 0) {
-  if (rowCount > MAX_ITEM_ROWS + allowance) throw new AppError("priceImport.errors.tooManyRows");
+  if (rowCount > MAX_ITEM_ROWS + allowance)
+    throw new AppError("priceImport.errors.tooManyRows", { max: MAX_ITEM_ROWS });
 }

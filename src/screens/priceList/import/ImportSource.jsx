@@ -7,6 +7,7 @@ import { useShowMenu } from "../../../components/modals/MenuModal";
 import { useShowModal } from "../../../components/modals/ModalProvider";
 import { Row } from "../../../components/Row";
 import { getColumnTitle, PRICE_FILE_FIELDS } from "../../../domain/priceSheet";
+import { normalizeSearchText } from "../../../domain/searchText";
 import { useFormat } from "../../../state/appContext";
 import { spacing } from "../../../theme/tokens";
 import { ColumnsModal } from "./ColumnsModal";
@@ -17,7 +18,7 @@ const ENCODINGS = {
   western: "windows-1252",
   central: "windows-1250",
   cyrillic: "windows-1251",
-  unicode: "utf-8",
+  unicode: "UTF-8",
 };
 
 /** The file, its sheet or encoding, and its columns, each with a way to change it. `priceImport` is usePriceImport. */
@@ -29,6 +30,11 @@ export function ImportSource({ priceImport }) {
   const { missingFields } = priceImport.preview;
   const describeRowCount = ({ rows }) =>
     t("priceImport.rowCount", { count: rows.length, number: formatDecimal(rows.length) });
+
+  function describeColumn(field) {
+    const [fieldName, title] = [t(`priceFile.columns.${field}`), getColumnTitle(sheet, columns[field])];
+    return normalizeSearchText(fieldName) === normalizeSearchText(title) ? fieldName : `${fieldName}: ${title}`;
+  }
 
   async function chooseColumns() {
     const nextColumns = await showModal(ColumnsModal, { sheet, initialColumns: columns });
@@ -54,7 +60,7 @@ export function ImportSource({ priceImport }) {
     showMenu({ title: t("priceImport.encoding"), subtitle: t("priceImport.encodingHint"), items });
   }
 
-  const isEncodingCertain = file.encoding === null || /^(UTF|ASCII)/.test(file.encoding);
+  const isEncodingCertain = file.encoding === null || (!file.isEncodingChosen && /^(UTF|ASCII)/.test(file.encoding));
   return (
     <>
       <CardList>
@@ -72,11 +78,7 @@ export function ImportSource({ priceImport }) {
         <Row title={t("priceImport.columns")} hasChevron onPress={chooseColumns}>
           <View style={styles.chips}>
             {PRICE_FILE_FIELDS.filter((field) => field in columns).map((field) => (
-              <Chip
-                key={field}
-                label={`${t(`priceFile.columns.${field}`)}: ${getColumnTitle(sheet, columns[field])}`}
-                style={styles.chip}
-              />
+              <Chip key={field} label={describeColumn(field)} style={styles.chip} />
             ))}
           </View>
         </Row>
