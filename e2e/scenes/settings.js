@@ -93,5 +93,9 @@ export const scenes = [
     },
   },
   { name: "terms", route: "TermsSettings" },
-  { name: "termsEmpty", data: "setup", route: "TermsSettings" },
+  {
+    name: "termsEmpty",
+    route: "TermsSettings",
+    prepare: ({ app, load }) => load("db/settings").updateSettings(app.db, { defaultTerms: "", bankDetails: "" }),
+  },
 ];

@@ -122,7 +122,7 @@ describe("when seeding fails", () => {
     const { appDriver } = await completeSetupWithFailure();
     await appDriver.exec("DROP TRIGGER failure");
     await tap("Price list");
-    await tap("Try again");
+    await tap("Load trade items");
     expect(await screen.findByText("Aluminium rail")).toBeOnTheScreen();
   });
 });

@@ -70,6 +70,7 @@ export function CustomerPickerModal({ title, onSelect, onClose }) {
   return (
     <Sheet
       title={title ?? t("customers.pickerTitle")}
+      subtitle={t("customers.pickerHint")}
       isTall
       isScrollable={false}
       hasUnsavedChanges={name !== "" && phone !== ""}

@@ -22,6 +22,7 @@ export function CustomersScreen({ navigation }) {
   const { data: hasArchived = false } = useDatabaseQuery(hasArchivedCustomers);
   const archived = hasArchived && selectedList === "archived";
   const query = usePagedQuery(listCustomers, { query: searchText.trim(), archived });
+  const hasNoCustomers = !hasArchived && searchText === "" && query.filter?.query === "" && query.rows.length === 0;
 
   const listOptions = [
     { value: "current", label: t("customers.current") },
@@ -45,17 +46,19 @@ export function CustomersScreen({ navigation }) {
 
   return (
     <Screen header={<Header title={t("customers.title")} />} footer={footer} isScrollable={false}>
-      <View style={styles.toolbar}>
-        <SearchField label={t("customers.search")} onSearch={setSearchText} />
-        {hasArchived && (
-          <SegmentedControl
-            label={t("customers.title")}
-            options={listOptions}
-            value={selectedList}
-            onChange={setSelectedList}
-          />
-        )}
-      </View>
+      {!hasNoCustomers && (
+        <View style={styles.toolbar}>
+          <SearchField label={t("customers.search")} onSearch={setSearchText} />
+          {hasArchived && (
+            <SegmentedControl
+              label={t("customers.title")}
+              options={listOptions}
+              value={selectedList}
+              onChange={setSelectedList}
+            />
+          )}
+        </View>
+      )}
       <PagedList
         query={query}
         emptyState={emptyState}

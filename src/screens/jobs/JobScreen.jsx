@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { BottomBar } from "../../components/BottomBar";
-import { Button } from "../../components/Button";
+import { Button, BUTTON_GROW, ButtonRow } from "../../components/Button";
 import { Header } from "../../components/Header";
 import { IconButton } from "../../components/IconButton";
 import { useShowMenu } from "../../components/modals/MenuModal";
 import { useShowModal } from "../../components/modals/ModalProvider";
-import { OptionCard } from "../../components/OptionCard";
 import { PendingScreen, Screen } from "../../components/Screen";
 import { getJob } from "../../db/jobs";
 import { createDraft } from "../../db/quotes";
@@ -53,7 +52,10 @@ function JobOverview({ job }) {
   );
   const footer = (
     <BottomBar>
-      <Button icon="add" label={t("job.newQuote")} onPress={addQuote} />
+      <ButtonRow>
+        <Button variant="secondary" label={t("workshop.title")} onPress={openWorkshopSheet} style={BUTTON_GROW} />
+        <Button label={t("job.newQuote")} onPress={addQuote} style={BUTTON_GROW} />
+      </ButtonRow>
     </BottomBar>
   );
 
@@ -63,13 +65,6 @@ function JobOverview({ job }) {
       <JobMeasurements jobId={jobId} />
       <JobPhotos jobId={jobId} />
       <RelatedQuotes jobId={jobId} />
-      <OptionCard
-        icon="clipboard-outline"
-        tone="teal"
-        title={t("workshop.title")}
-        subtitle={t("workshop.subtitle")}
-        onPress={openWorkshopSheet}
-      />
     </Screen>
   );
 }

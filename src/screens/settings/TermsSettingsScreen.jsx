@@ -20,6 +20,7 @@ export function TermsSettingsScreen() {
           name="defaultTerms"
           label={t("settings.terms")}
           type="multiline"
+          rows={7}
           placeholder={t("settings.termsExample")}
           hint={t("settings.termsHint")}
         />

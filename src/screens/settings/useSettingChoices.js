@@ -28,7 +28,7 @@ export function useSettingChoices(settings) {
       message: t("settings.currencyChangeMessage", { count: priceCount, currency: settings.currency }),
       buttons: [
         { label: t("settings.keepNumbers"), value: true, variant: "secondary" },
-        { label: t("settings.clearPrices"), value: false, variant: "danger" },
+        { label: t("settings.clearPrices"), value: false, variant: "dangerPlain" },
         { label: t("common.cancel"), variant: "plain" },
       ],
     });

@@ -35,11 +35,12 @@ const EMPTY_SETUP = {
 };
 
 // Leaves the last row of trades in view above the currency.
-const SCROLL_CONTEXT_HEIGHT = 96;
+const SCROLL_CONTEXT_HEIGHT = 132;
 
-function describeMissingChoices(tradeCode, currency, t) {
+function describeChoices(tradeCode, currency, t) {
   if (!tradeCode) return currency ? t("setup.chooseTrade") : t("setup.chooseBoth");
-  return currency ? null : t("setup.chooseCurrency");
+  const trade = t(`trades.${tradeCode}`);
+  return currency ? `${trade} · ${currency}` : t("setup.chooseCurrency", { trade });
 }
 
 export function SetupScreen() {
@@ -52,7 +53,6 @@ export function SetupScreen() {
   const currencyOffset = useRef(0);
   const form = useValidatedForm(createSetupSchema(format), EMPTY_SETUP);
   const [tradeCode, currency] = useWatch({ control: form.control, name: ["tradeCode", "currency"] });
-  const missingChoices = describeMissingChoices(tradeCode, currency, t);
 
   function selectTrade(code) {
     form.setValue("tradeCode", code);
@@ -81,12 +81,10 @@ export function SetupScreen() {
 
   const footer = (
     <BottomBar>
-      {missingChoices !== null && (
-        <Text variant="secondary" isCentered aria-live="polite">
-          {missingChoices}
-        </Text>
-      )}
-      <Button label={t("common.save")} isDisabled={missingChoices !== null} isBusy={isSaving} onPress={save} />
+      <Text variant="secondary" isCentered aria-live="polite">
+        {describeChoices(tradeCode, currency, t)}
+      </Text>
+      <Button label={t("common.save")} isDisabled={!tradeCode || !currency} isBusy={isSaving} onPress={save} />
     </BottomBar>
   );
 
