@@ -6,26 +6,19 @@ import { createRevision } from "../../src/db/quoteLifecycle";
 import { getQuote } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
 import { getDocumentText } from "../support/documentText";
+import { CHECK_5_PRICING } from "../support/quoteEditor";
 import { createDraftFixture, GLASS_LINE } from "../support/quoteFixtures";
 import { openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
 import { doubleTap, tap, waitUntilIdle } from "../support/user";
 
 const isAndroid = Platform.OS === "android";
-const CHECK_5_QUOTE = {
-  phone: "0555 000 00 00",
-  marginPct: "20",
-  discountValue: "5",
-  deliveryAmount: "500",
-  vatPct: "20",
-};
-const EXPECTED_MESSAGE = expect.stringMatching(
-  /^Hello Harbour Café, here is our quote Q-2026-0001\. The total is \D+14,143\.20, valid until 30 Mar 2026\.\nExample Glass$/,
-);
+const EXPECTED_MESSAGE =
+  "Hello Harbour Café, here is our quote Q-2026-0001. The total is ₺14,143.20, valid until 30 Mar 2026.\nExample Glass";
 
 async function openPreview({ arrange, ...quoteFields } = {}) {
   const app = await createTestApp();
-  const quoteId = await createDraftFixture(app, { ...CHECK_5_QUOTE, ...quoteFields });
+  const quoteId = await createDraftFixture(app, { ...CHECK_5_PRICING, phone: "0555 000 00 00", ...quoteFields });
   await arrange?.(app, quoteId);
   const { appDriver } = await renderApp(app);
   await openRoute("QuotePreview", { quoteId });

@@ -44,12 +44,12 @@ test.each([
 });
 
 test("a section prints its total", async () => {
-  expect((await createDocument(allOptions)).text).toMatch(/Balcony total \D+14,526\.00/);
+  expect((await createDocument(allOptions)).text).toMatch(/Balcony total ₺14,526\.00/);
 });
 
 test("the deposit and the balance follow the total", async () => {
   const { text } = await createDocument(allOptions);
-  expect(text).toMatch(/Total \D+29,112\.76 Deposit 50% \D+14,556\.38 Balance \D+14,556\.38/);
+  expect(text).toMatch(/Total ₺29,112\.76 Deposit 50% ₺14,556\.38 Balance ₺14,556\.38/);
 });
 
 test("a quote without options or adjustments prints none of their labels", async () => {
@@ -62,7 +62,7 @@ test("a quote without options or adjustments prints none of their labels", async
 test("a rounding row carries the difference between the rows and the total", async () => {
   const lines = [createLine("1.5", "33.33"), createLine("1.5", "33.33")];
   const { text } = await createDocument({ ...onePage, quote: {}, lines });
-  expect(text).toMatch(/Subtotal 100\.00 Rounding −0\.01 Total \D+99\.99/);
+  expect(text).toMatch(/Subtotal 100\.00 Rounding −0\.01 Total ₺99\.99/);
 });
 
 test("a rounded unit price gets the footnote", async () => {
@@ -72,7 +72,7 @@ test("a rounded unit price gets the footnote", async () => {
 
 test("lines before the first section get a total of their own", async () => {
   const lines = [createLine("1", "7"), { kind: "section", description: "Kitchen" }, createLine("1", "5")];
-  expect((await createDocument({ ...onePage, quote: {}, lines })).text).toMatch(/Items above \D+7\.00 Kitchen/);
+  expect((await createDocument({ ...onePage, quote: {}, lines })).text).toMatch(/Items above ₺7\.00 Kitchen/);
 });
 
 test("a summary has no unit price or amount on a counted line", async () => {
