@@ -4,7 +4,7 @@ import { showShareCard } from "./shareCard";
 const CONTROLS = [
   { name: "data", label: "Start with", choices: { empty: "A fresh install", sample: "Sample data" } },
   { name: "locale", label: "Phone language", choices: { "": "Browser's", "en-GB": "English", "tr-TR": "Türkçe" } },
-  { name: "platform", label: "Share like", choices: { android: "Android", ios: "iPhone" } },
+  { name: "shareLike", label: "Share like", choices: { android: "Android", ios: "iPhone" } },
   { name: "whatsApp", label: "WhatsApp", choices: { "": "Installed", missing: "Not installed" } },
   { name: "camera", label: "Camera", choices: { "": "Allowed", denied: "Denied" } },
   { name: "notifications", label: "Notifications", choices: { "": "Allowed", denied: "Denied" } },

@@ -5,7 +5,7 @@ export function readPreviewOptions() {
     data: params.get("data") ?? "empty",
     locale: params.get("locale") ?? navigator.language,
     now: params.has("now") ? new Date(params.get("now")) : undefined,
-    platform: params.get("platform") ?? "android",
+    shareLike: params.get("shareLike") ?? "android",
     isWhatsAppInstalled: params.get("whatsApp") !== "missing",
     isCameraDenied: params.get("camera") === "denied",
     areNotificationsDenied: params.get("notifications") === "denied",

@@ -30,7 +30,7 @@ export async function createPreviewServices({ options, faults, onShare }) {
     haptics: createFakeHaptics(),
     sqlite: await createMemorySqlite({ files, faults }),
     printing: createFakePrinting({ files, pageMargins: PAGE_MARGINS }),
-    sharing: createFakeSharing({ files, canTargetWhatsApp: options.platform === "android", onShare }),
+    sharing: createFakeSharing({ files, canTargetWhatsApp: options.shareLike === "android", onShare }),
     notifications: createFakeNotifications(clock),
     images: createBrowserImages(files),
     views: { DocumentView: BrowserDocumentView, DatePicker: BrowserDatePicker, isDatePickerInline: true },
