@@ -4,7 +4,8 @@ module.exports = {
     "dev/{index,metro.config}.js",
     // The preview's automation hook loads these by name.
     "dev/sampleData/*.js",
-    "e2e/{captureScenes.js,*.spec.js,scenes/*.js}",
+    "dev/samplePhotos.js",
+    "e2e/{captureScenes.js,*.spec.js,*.bench.js,scenes/*.js}",
     "plugins/*.js",
     "scripts/*.js",
     "test/**/*.test.{js,jsx}",

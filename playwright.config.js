@@ -27,6 +27,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.js" },
+    { name: "bench", testMatch: "*.bench.js" },
     {
       name: "screenshots",
       testMatch: "captureScenes.js",
