@@ -12,3 +12,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1800 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
+
+// React Native's Animated then jumps to the final value, instead of rendering frames outside act().
+require("react-native").Platform.constants.isDisableAnimations = true;
