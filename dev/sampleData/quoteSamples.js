@@ -4,6 +4,9 @@ const COMPANY = {
   companyName: "Example Glass",
   companyAddress: "1 Workshop Street, İzmir",
   companyPhone: "+90 555 000 00 00",
+  companyEmail: "",
+  taxNumber: "",
+  bankDetails: "",
 };
 const RATES = { marginPct: "20", discountValue: "5", deliveryAmount: "500", vatPct: "20" };
 const FRONT = { label: "Front", shape: "rectangle", dimensions: { a: "120", b: "250" }, pieceCount: 3 };

@@ -16,7 +16,7 @@ async function captureDocument(controls, pathPrefix) {
   const bytes = await shareAndPrint(controls);
   mkdirSync(path.dirname(pathPrefix), { recursive: true });
   writeFileSync(`${pathPrefix}.pdf`, bytes);
-  const images = await renderPdfPages(controls.page.context(), bytes);
+  const images = await renderPdfPages(bytes);
   images.forEach((image, index) => writeFileSync(`${pathPrefix}-page${index + 1}.png`, image));
 }
 
@@ -71,8 +71,13 @@ export const scenes = [
     },
   },
   { name: "markSentDialog", ...createDocumentOptions(onePage), steps: sendToWhatsApp },
-  { name: "markSentDialogIos", ...createDocumentOptions(onePage), options: { platform: "ios" }, steps: sendToWhatsApp },
-  { name: "chatDialog", route: createPreviewRoute("sent"), options: { platform: "ios" }, steps: sendToWhatsApp },
+  {
+    name: "markSentDialogIos",
+    ...createDocumentOptions(onePage),
+    options: { shareLike: "ios" },
+    steps: sendToWhatsApp,
+  },
+  { name: "chatDialog", route: createPreviewRoute("sent"), options: { shareLike: "ios" }, steps: sendToWhatsApp },
   {
     name: "pastDateDialog",
     ...createDocumentOptions({ ...onePage, quote: { ...onePage.quote, validUntil: "2026-03-02" } }),
@@ -86,6 +91,6 @@ export const scenes = [
   createPdfScene("pdfTurkish", turkish),
   createPdfScene("pdfSummary", summary),
   createPdfScene("pdfLongValues", longValues),
-  createPdfScene("pdfAllOptions", allOptions, { photos: "annotated" }),
+  createPdfScene("pdfAllOptions", allOptions, { photos: "annotated", hasLogo: true }),
   createPdfScene("pdfWorkshopSheet", allOptions, { photos: "annotated", isWorkshopSheet: true }),
 ];

@@ -1,8 +1,13 @@
 import { printPdf } from "./pdf";
 
 /** Runs in the browser. `photos` is "annotated" for the two sample photos, or a count of noisy ones. */
-async function storeSample({ app, load }, { sample, photos }) {
+async function storeSample({ app, load }, { sample, photos, hasLogo }) {
   const ids = await load("sampleData/addQuoteSample").addQuoteSample(app, sample);
+  if (hasLogo) {
+    const { pickLogo, saveSettingsWithLogo } = load("actions/companyLogo");
+    app.services.images.queueImage({ bytes: await load("sampleData/sampleLogo").drawSampleLogo() });
+    await saveSettingsWithLogo(app, { logoSourcePath: await pickLogo(app) });
+  }
   const photoIds = [];
   if (photos === "annotated") {
     const [{ measurementId }] = (await load("db/quoteLines").listQuoteLines(app.db, ids.quoteId)).filter(
@@ -20,10 +25,10 @@ async function storeSample({ app, load }, { sample, photos }) {
 }
 
 /** Returns the options of openApp that store `sample` and show its quote, or with `isWorkshopSheet` that sheet. */
-export function createDocumentOptions(sample, { photos = 0, isWorkshopSheet = false } = {}) {
+export function createDocumentOptions(sample, { photos = 0, hasLogo = false, isWorkshopSheet = false } = {}) {
   return {
     data: "setup",
-    prepare: `(context) => (${storeSample})(context, ${JSON.stringify({ sample, photos })})`,
+    prepare: `(context) => (${storeSample})(context, ${JSON.stringify({ sample, photos, hasLogo })})`,
     route: ({ quoteId, jobId }) => (isWorkshopSheet ? ["WorkshopSheet", { jobId }] : ["QuotePreview", { quoteId }]),
   };
 }

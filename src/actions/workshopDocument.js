@@ -9,13 +9,17 @@ import { buildWorkshopDocument } from "../documents/workshop/workshopDocument";
 import { AppError } from "../domain/appError";
 import { loadPrintEnvironment, readImageUri, renderDocumentPhotos } from "./documentAssets";
 
-/** Returns `{ html, title, fileName, message }`, or null if the job has no measurement, photo or material. */
+// The whole document is one string, which a WebView has to hold. Forty photos are about 12 MB of it.
+const MAX_SHEET_PHOTOS = 40;
+
+/** Returns `{ html, title, fileName, message, omittedPhotoCount }`, or null if the job has nothing to print. */
 export async function createWorkshopDocument(app, jobId, progressOptions) {
   const { db, format } = app;
   const job = await getJob(db, jobId);
   if (!job) throw new AppError("quoteErrors.jobMissing");
   const company = getPrintedCompany(await getSettings(db));
   const quote = await findCurrentJobQuote(db, jobId);
+  const photos = await listJobPhotos(db, jobId);
   const source = {
     company,
     logoUri: await readImageUri(app, company.logoPath),
@@ -24,8 +28,9 @@ export async function createWorkshopDocument(app, jobId, progressOptions) {
     measurements: await listJobMeasurements(db, jobId),
     quote,
     lines: quote ? await listLineQuantities(db, quote.id) : [],
-    photos: await renderDocumentPhotos(app, await listJobPhotos(db, jobId), { ...progressOptions, format }),
+    photos: await renderDocumentPhotos(app, photos.slice(0, MAX_SHEET_PHOTOS), { ...progressOptions, format }),
     now: db.getNow(),
   };
-  return buildWorkshopDocument(source, { ...(await loadPrintEnvironment(app)), format });
+  const document = buildWorkshopDocument(source, { ...(await loadPrintEnvironment(app)), format });
+  return document && { ...document, omittedPhotoCount: photos.length - source.photos.length };
 }

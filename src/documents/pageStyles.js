@@ -18,6 +18,8 @@ export const PAGE_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: 100%; }
 body { ${FONT_STYLE} font-size: 10.5pt; line-height: 1.36; color: ${text}; overflow-wrap: anywhere; }
+/* Chromium clips a border that lies on the right edge of the printable area. */
+main { padding-right: 0.75pt; }
 h1, h2, h3, strong, th { font-size: inherit; font-weight: 600; }
 h2, h3 { break-after: avoid; }
 .secondary { color: ${secondaryText}; font-size: 9.5pt; }

@@ -71,6 +71,13 @@ test("every photo of the job is printed", async () => {
   expect(html.match(/src="data:image\/jpeg/g)).toHaveLength(3);
 });
 
+test("photos beyond the fortieth are left out and counted", async () => {
+  const { app, jobId } = await createAppWithJob();
+  for (let index = 0; index < 42; index += 1) await createTestPhoto(app, jobId, { image: { width: 8, height: 8 } });
+  const { html, omittedPhotoCount } = await createWorkshopDocument(app, jobId);
+  expect([html.match(/src="data:image\/jpeg/g).length, omittedPhotoCount]).toEqual([40, 2]);
+});
+
 test("a job with nothing to print has no sheet", async () => {
   const { app, jobId } = await createAppWithJob();
   expect(await createWorkshopDocument(app, jobId)).toBeNull();

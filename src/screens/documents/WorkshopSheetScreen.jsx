@@ -1,5 +1,6 @@
 import { createPdfFile, openShareSheet, sendPdfToWhatsApp } from "../../actions/shareDocument";
 import { createWorkshopDocument } from "../../actions/workshopDocument";
+import { Banner } from "../../components/Banner";
 import { EmptyState } from "../../components/EmptyState";
 import { Header } from "../../components/Header";
 import { Screen } from "../../components/Screen";
@@ -42,6 +43,10 @@ export function WorkshopSheetScreen({ navigation, route }) {
       query={query}
       onSendToWhatsApp={() => shareDocument(sendPdfToWhatsApp)}
       onShareElsewhere={() => shareDocument(openShareSheet)}
-    />
+    >
+      {query.data?.omittedPhotoCount > 0 && (
+        <Banner tone="warning" message={t("workshop.omittedPhotos", { count: query.data.omittedPhotoCount })} />
+      )}
+    </DocumentScreen>
   );
 }
