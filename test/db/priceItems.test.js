@@ -1,7 +1,14 @@
-import { changePriceCurrency, getPriceItem, setItemPrice, updatePriceItem } from "../../src/db/priceItems";
+import {
+  changePriceCurrency,
+  getPriceItem,
+  setItemPrice,
+  updatePriceItem,
+  updatePriceItems,
+} from "../../src/db/priceItems";
 import { listPriceItems } from "../../src/db/priceItemLists";
 import { createTestApp } from "../support/createTestApp";
 import { createTestItem } from "../support/priceItems";
+import { explainQueries } from "../support/queryPlans";
 
 let db;
 beforeEach(async () => {
@@ -38,4 +45,10 @@ test("a currency change leaves prices in a third currency alone", async () => {
   const id = await createTestItem(db, { name: "Glass", unitPrice: "10", currency: "USD" });
   await changePriceCurrency(db, { from: "TRY", to: "EUR", shouldKeepNumbers: true });
   expect(await getPriceItem(db, id)).toMatchObject({ unitPrice: "10", currency: "USD" });
+});
+
+test("a bulk update finds each item by its primary key", async () => {
+  const app = await createTestApp();
+  const plans = await explainQueries(app, () => updatePriceItems(app.db, []));
+  expect(plans.join()).toMatch(/SEARCH priceItems USING .*INDEX .* \(id=\?\)/);
 });

@@ -38,12 +38,15 @@ const CURRENCY_CODES_BY_ALIAS = new Map(
     tl: ["TRY"],
     "₺": ["TRY"],
     "€": ["EUR"],
+    eur: ["EUR"],
     euro: ["EUR"],
     euros: ["EUR"],
     avro: ["EUR"],
     "£": ["GBP"],
+    gbp: ["GBP"],
     sterlin: ["GBP"],
     $: ["USD", "CAD", "AUD", "NZD", "SGD", "HKD", "MXN"],
+    usd: ["USD"],
     us$: ["USD"],
     dolar: ["USD"],
     dollar: ["USD"],
@@ -75,8 +78,12 @@ export function findCurrency(text, preferredCode) {
 
 /** Returns the first currency that a title or header mentions, as in "Price (€)" or "All prices in USD". */
 export function findCurrencyInText(text, preferredCode) {
+  // In running text an ISO code counts only in capitals: "Ron's prices" are not in Romanian lei.
+  const isCandidate = (token) =>
+    CURRENCY_CODES_BY_ALIAS.has(normalizeSearchText(token)) ||
+    (token === token.toUpperCase() && !CODES_THAT_ARE_WORDS.includes(token));
   return (text.match(CURRENCY_TOKENS) ?? [])
-    .filter((token) => !CODES_THAT_ARE_WORDS.includes(token.toUpperCase()))
+    .filter(isCandidate)
     .map((token) => findCurrency(token, preferredCode))
     .find(Boolean);
 }

@@ -2,7 +2,6 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
-import { FieldRow } from "../../components/fields/FieldFrame";
 import { FormField } from "../../components/fields/FormField";
 import { SelectField } from "../../components/fields/SelectField";
 import { SegmentedControl } from "../../components/SegmentedControl";
@@ -36,28 +35,26 @@ export function PriceItemFields({ form, item, currency, onSubmit }) {
           value={kind.value}
           onChange={kind.onChange}
         />
+        <SelectField
+          label={t("priceItem.unit")}
+          options={getUnitOptions(format)}
+          value={unit.value}
+          onChange={unit.onChange}
+        />
       </Card>
       <Card>
-        <FieldRow>
-          <FormField
-            form={form}
-            name="unitPrice"
-            type="decimal"
-            label={t("priceItem.unitPrice")}
-            hint={
-              hasOtherCurrency &&
-              t("priceItem.otherCurrency", { price: format.formatMoney(item.unitPrice, item.currency) })
-            }
-            suffix={currency}
-            nextName="wastePct"
-          />
-          <SelectField
-            label={t("priceItem.unit")}
-            options={getUnitOptions(format)}
-            value={unit.value}
-            onChange={unit.onChange}
-          />
-        </FieldRow>
+        <FormField
+          form={form}
+          name="unitPrice"
+          type="decimal"
+          label={t("priceItem.unitPrice")}
+          hint={
+            hasOtherCurrency &&
+            t("priceItem.otherCurrency", { price: format.formatMoney(item.unitPrice, item.currency) })
+          }
+          suffix={currency}
+          nextName="wastePct"
+        />
         <FormField
           form={form}
           name="wastePct"

@@ -4,7 +4,10 @@ import { Text } from "../../components/Text";
 import { getItemPrice } from "../../domain/priceItem";
 import { useFormat } from "../../state/appContext";
 
-/** "per m² · 10% waste · minimum 0.300 m²" */
+// A longer price would leave the name too little room on a small phone.
+const MAX_TRAILING_PRICE_LENGTH = 12;
+
+/** "per m² · 10% waste · min. 0.300 m²" */
 export function describePriceItem({ unit, wastePct, minimumQuantity }, format) {
   const { t } = format;
   return [
@@ -16,25 +19,30 @@ export function describePriceItem({ unit, wastePct, minimumQuantity }, format) {
     .join(" · ");
 }
 
-/** An item with its price in `currency`. Other props go to Row. */
-export function PriceItemRow({ item, currency, ...props }) {
+/** An item with its price in `currency`, which `trailing` replaces if given. Other props go to Row. */
+export function PriceItemRow({ item, currency, trailing, children, ...props }) {
   const format = useFormat();
   const unitPrice = getItemPrice(item, currency);
+  const priceText = unitPrice === null ? "" : format.formatMoney(unitPrice, currency);
+  const defaultPrice = priceText ? (
+    <Text variant="row" isFigure>
+      {priceText}
+    </Text>
+  ) : (
+    <Chip label={format.t("priceItem.noPrice")} tone="warning" />
+  );
+  const price = trailing === undefined ? defaultPrice : trailing;
+  const isPriceBelow = priceText.length > MAX_TRAILING_PRICE_LENGTH;
   return (
     <Row
       title={item.name}
       titleColor={item.active ? "text" : "textSecondary"}
       subtitle={describePriceItem(item, format)}
-      trailing={
-        unitPrice === null ? (
-          <Chip label={format.t("priceItem.noPrice")} tone="warning" />
-        ) : (
-          <Text variant="row" isFigure>
-            {format.formatMoney(unitPrice, currency)}
-          </Text>
-        )
-      }
+      trailing={!isPriceBelow && price}
       {...props}
-    />
+    >
+      {children}
+      {isPriceBelow && price}
+    </Row>
   );
 }

@@ -6,14 +6,21 @@ import { IconButton } from "../../components/IconButton";
 import { useShowMenu } from "../../components/modals/MenuModal";
 import { useApp } from "../../state/appContext";
 import { useAction } from "../../state/useAction";
+import { useLayout } from "../../theme/useLayout";
 
 export function PriceListHeader({ hasItems }) {
   const app = useApp();
   const { t } = app.format;
   const navigation = useNavigation();
+  const { isNarrow } = useLayout();
   const showMenu = useShowMenu();
   const [exportList, isExporting] = useAction(() => exportPriceList(app));
 
+  const kitsButtonProps = {
+    label: t("kits.title"),
+    icon: "layers-outline",
+    onPress: () => navigation.navigate("Kits"),
+  };
   const menuItems = [
     hasItems && {
       icon: "trending-up-outline",
@@ -37,13 +44,7 @@ export function PriceListHeader({ hasItems }) {
 
   return (
     <Header title={t("priceList.title")} subtitle={isExporting && t("priceFile.exporting")}>
-      <Button
-        label={t("kits.title")}
-        icon="layers-outline"
-        variant="plain"
-        isSmall
-        onPress={() => navigation.navigate("Kits")}
-      />
+      {isNarrow ? <IconButton {...kitsButtonProps} /> : <Button {...kitsButtonProps} variant="plain" isSmall />}
       <IconButton
         icon="ellipsis-horizontal"
         label={t("common.more")}

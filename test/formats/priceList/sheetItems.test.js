@@ -105,6 +105,10 @@ describe("currencies", () => {
     expect(getPrices(await readPrices(["12 €"], { answers: { "currency:EUR": answer } }))).toEqual([expected]);
   });
 
+  test("does not take a word in the title for a currency code", async () => {
+    expect((await readLines(["Ron's prices", "Name;Unit;Price", "Rail;m;12"])).rowErrors).toEqual([]);
+  });
+
   test("reads a dollar sign as the user's own dollar", async () => {
     expect(getPrices(await readPrices(["$12"], { currency: "CAD" }))).toEqual(["12"]);
   });
