@@ -8,6 +8,9 @@ import { FAULT_MODES, runWithFault } from "../support/backup/faultInjection";
 import { cloneServices, readStateAfterRestart, readStoredState } from "../support/backup/storedState";
 import { createTestServices } from "../support/createTestServices";
 
+// Each test runs a whole restore once for every one of its steps.
+jest.setTimeout(300_000);
+
 let current;
 let backupBytes;
 

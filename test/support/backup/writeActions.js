@@ -17,13 +17,14 @@ import { createKit, deleteKit, getKit, updateKit } from "../../../src/db/kits";
 import { replacePhotoAnnotations } from "../../../src/db/photoAnnotations";
 import { getPhoto } from "../../../src/db/photos";
 import { createPriceItem, setItemPrice, updatePriceItem } from "../../../src/db/priceItems";
+import { addEditedLine, moveDraftToCustomer, saveLineEdit } from "../../../src/db/quoteEditing";
 import { closeQuote, createRevision, deleteDraft } from "../../../src/db/quoteLifecycle";
 import { addQuoteLines, deleteQuoteLine, reorderQuoteLines, updateQuoteLine } from "../../../src/db/quoteLines";
 import { setQuotePhotos } from "../../../src/db/quotePhotos";
 import { updateDraft } from "../../../src/db/quotes";
 import { createShapeTemplate, deleteShapeTemplate } from "../../../src/db/shapeTemplates";
 import { encodeLines } from "../priceFiles";
-import { FITTING_LINE } from "../quoteFixtures";
+import { FITTING_LINE, GLASS_LINE } from "../quoteFixtures";
 
 const NEW_CUSTOMER = { newCustomer: { name: "Hill School", phone: "" } };
 const MEASUREMENT = { shape: "rectangle", dimensions: { a: "80", b: "90" }, pieceCount: 2 };
@@ -53,7 +54,10 @@ async function importPrices(app) {
   await applyPriceImport(app, await previewPriceImport(app, sheets[0], { currency: "TRY" }));
 }
 
-/** Every way in which the user writes, by name. Each takes an app from createCompleteApp and its ids. */
+/**
+ * The user's writes by name. Each takes an app from createCompleteApp and its ids. Setup and a change of trade are
+ * listed as their two steps, saving the settings and seeding, because a failed seeding keeps the settings by design.
+ */
 export const WRITE_ACTIONS = {
   seedTrade: (app) => seedTrade(app, "marble"),
   changeLogo,
@@ -97,6 +101,11 @@ export const WRITE_ACTIONS = {
   updateDraft: ({ db }, { draft }) => updateDraft(db, draft.quoteId, { marginPct: "35" }),
   addQuoteLines: ({ db }, { draft }) => addQuoteLines(db, draft.quoteId, [FITTING_LINE]),
   updateQuoteLine: ({ db }, { draft }) => updateQuoteLine(db, draft.lineIds[0], { quantity: "12" }),
+  addLineAndListPrice: ({ db }, { draft, priceItemId }) =>
+    addEditedLine(db, draft.quoteId, { ...GLASS_LINE, unitPrice: "1100", priceItemId }, { shouldUpdateList: true }),
+  updateLineAndListPrice: ({ db }, { draft }) =>
+    saveLineEdit(db, draft.lineIds[0], { unitPrice: "1100" }, { shouldUpdateList: true }),
+  moveDraftToCustomer: ({ db }, { draft }) => moveDraftToCustomer(db, draft.quoteId, NEW_CUSTOMER),
   deleteQuoteLine: ({ db }, { draft }) => deleteQuoteLine(db, draft.lineIds[0]),
   reorderQuoteLines: ({ db }, { draft }) => reorderQuoteLines(db, draft.quoteId, [...draft.lineIds].reverse()),
   markSent: (app, { draft }) => markSent(app, draft.quoteId),
