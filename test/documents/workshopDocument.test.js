@@ -20,10 +20,10 @@ async function addNewerDraft(app, { customerId, jobId }) {
   await addQuoteLines(app.db, await createDraft(app.db, { customerId, jobId }), [GLASS_LINE]);
 }
 
-test("a measurement prints its count, labelled diagram, size, quantity and note", async () => {
+test("a measurement prints its count, shape, labelled diagram, size, quantity and note", async () => {
   const { getText } = await createSampleJob();
   expect(await getText()).toContain(
-    "1. Front 3 pieces 120 cm 250 cm 120 × 250 cm 9.000 m² Smoked grey, opens to the left",
+    "1. Front 3 pieces Rectangle 120 cm 250 cm 120 × 250 cm 9.000 m² Smoked grey, opens to the left",
   );
 });
 

@@ -1,4 +1,4 @@
-import { describePiece, getMeasurementTitle } from "../../i18n/measurementText";
+import { describePiece, getMeasurementTitle, getShapeName } from "../../i18n/measurementText";
 import { renderParagraphs } from "../header";
 import { html, isLongText } from "../markup";
 import { renderDiagram } from "./diagram";
@@ -11,6 +11,7 @@ function renderCard(measurement, number, format) {
       <h3>${number}. ${getMeasurementTitle(measurement, format)}</h3>
       <span class="piece-count">${format.formatQuantity(measurement.pieceCount, "piece")}</span>
     </div>
+    <p class="secondary">${measurement.label && getShapeName(measurement.shape, format)}</p>
     ${renderDiagram(measurement, format)}
     <div class="card-size">
       <strong>${describePiece(measurement, format)}</strong>

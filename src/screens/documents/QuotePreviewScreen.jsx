@@ -6,6 +6,7 @@ import { getQuote } from "../../db/quotes";
 import { formatQuoteNumber } from "../../domain/quoteNumber";
 import { useFormat } from "../../state/appContext";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
+import { useLayout } from "../../theme/useLayout";
 import { DocumentScreen } from "./DocumentScreen";
 import { useDocumentQuery } from "./useDocumentQuery";
 import { useQuoteSharing } from "./useQuoteSharing";
@@ -13,13 +14,14 @@ import { useQuoteSharing } from "./useQuoteSharing";
 export function QuotePreviewScreen({ route }) {
   const { quoteId } = route.params;
   const { t } = useFormat();
+  const { isNarrow } = useLayout();
   const { data: quote } = useDatabaseQuery(getQuote, quoteId);
   const query = useDocumentQuery(createQuoteDocument, quoteId);
   const { sendToWhatsApp, shareElsewhere } = useQuoteSharing(quoteId);
 
   const header = (
     <Header title={quote ? formatQuoteNumber(quote) : t("documents.quoteTitle")} subtitle={quote?.customerName}>
-      {quote && <QuoteStatusChip quote={quote} />}
+      {quote && !isNarrow && <QuoteStatusChip quote={quote} />}
     </Header>
   );
   return (
