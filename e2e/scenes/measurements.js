@@ -53,6 +53,7 @@ const editorScenes = [
   { name: "editorEmpty", route: newMeasurement },
   { name: "editorStored", route: storedMeasurement },
   createShapeScene("editorL", "L", "300 200 60"),
+  { ...createShapeScene("editorCompact", "L", "300 200 60"), height: 728 },
   createShapeScene("editorU", "U", "200 300 150 60"),
   createShapeScene("editorSum", "length", "120+85.5+240"),
   createShapeScene("editorPerimeter", "perimeter", "120 140 7"),
@@ -149,6 +150,11 @@ const listScenes = [
       await openRowMenu(controls);
       await controls.press(controls.t("common.delete"));
     },
+  },
+  {
+    name: "picker",
+    route: (ids) => ["QuoteEditor", { quoteId: ids.quotes.draft }],
+    steps: ({ t, press }) => press(t("quoteEditor.addSavedMeasurement")),
   },
   { name: "jobSection", route: (ids) => ["Job", { jobId: ids.jobs.balcony }] },
 ];

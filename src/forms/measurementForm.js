@@ -11,7 +11,7 @@ export const OPENING_PARTS = ["width", "height", "count"];
 export function createMeasurementForm(fields) {
   return {
     templateId: null,
-    templateName: null,
+    suggestedLabel: null,
     label: "",
     note: "",
     unit: null,

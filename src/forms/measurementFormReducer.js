@@ -41,11 +41,11 @@ const REDUCERS = {
     const hasHeight = form.hasHeight && isRunShape(shape);
     return selectFirstEmptyDimension({ ...form, shape, hasHeight, unit: null, templateId: null, wasSubmitted: false });
   },
-  // A label that a template supplied is replaced, while one that the user typed is kept.
+  // A label that the app suggested is replaced, while one that the user typed is kept.
   applyTemplate(form, { template }) {
     const { id: templateId, name, shape, unit, hasHeight } = template;
-    const label = form.label === "" || form.label === form.templateName ? name : form.label;
-    const changes = { templateId, templateName: name, label, shape, unit, hasHeight, wasSubmitted: false };
+    const label = form.label === "" || form.label === form.suggestedLabel ? name : form.label;
+    const changes = { templateId, suggestedLabel: name, label, shape, unit, hasHeight, wasSubmitted: false };
     return selectFirstEmptyDimension({ ...form, ...changes });
   },
   forgetTemplate: (form, { templateId }) => (form.templateId === templateId ? { ...form, templateId: null } : form),
@@ -68,5 +68,6 @@ export function reduceMeasurementForm(form, action) {
 
 /** Returns an empty form for the next measurement in a row: same shape and template, next label. */
 export function createNextForm({ shape, unit, hasHeight, templateId, label }) {
-  return createMeasurementForm({ shape, unit, hasHeight, templateId, label: getNextLabel(label) });
+  const suggestedLabel = getNextLabel(label);
+  return createMeasurementForm({ shape, unit, hasHeight, templateId, label: suggestedLabel, suggestedLabel });
 }

@@ -4,6 +4,7 @@ import {
   isMinimumBilled,
   isTypedQuantityRequired,
   listLineRules,
+  listMatchingUnits,
 } from "../../src/domain/measurementLines";
 
 function createMeasurement(shape, dimensions, fields) {
@@ -35,6 +36,10 @@ describe("listLineRules", () => {
   ])("matches an item in %s to a basis (case %#)", (unit, measurement, expected) => {
     expect(listLineRules(measurement, { priceItem: createItem(unit) })[0].basis).toBe(expected);
   });
+});
+
+test("listMatchingUnits starts with the measurement's own unit", () => {
+  expect(listMatchingUnits({ ...WORKTOP, unit: "m" })).toEqual(["m", "m2", "piece"]);
 });
 
 describe("isTypedQuantityRequired", () => {

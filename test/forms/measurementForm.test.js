@@ -77,6 +77,11 @@ describe("templates", () => {
     expect(form.label).toBe("Kitchen");
   });
 
+  test("a template replaces the label that Save and next suggested", () => {
+    const nextForm = createNextForm(fillForm("L", applyTemplate(WINDOW)));
+    expect(reduceMeasurementForm(nextForm, applyTemplate(BALCONY)).label).toBe("Balcony");
+  });
+
   test("the next form keeps the template's shape and height, without the dimensions", () => {
     expect(getMeasurement(createNextForm(fillForm("L", applyTemplate(BALCONY), "120")))).toMatchObject({
       shape: "U",

@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
   compactDiagram: { marginVertical: 2 },
   summary: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.sm },
   compactSummary: { paddingVertical: spacing.xs },
-  shortCard: { flexDirection: "row", gap: spacing.xs, padding: spacing.xs },
+  shortCard: { flexDirection: "row", gap: spacing.sm, padding: spacing.xs },
   shortDiagram: { flex: 1, minWidth: 80, minHeight: 84 },
   shortSummary: {
     flexShrink: 1,

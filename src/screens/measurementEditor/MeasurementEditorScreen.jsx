@@ -5,6 +5,7 @@ import { getQuote } from "../../db/quotes";
 import { getSettings } from "../../db/settings";
 import { DEFAULT_SHAPE } from "../../domain/shapes";
 import { createMeasurementForm, loadMeasurementForm } from "../../forms/measurementForm";
+import { useFormat } from "../../state/appContext";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { createEditorStore, EditorStoreContext } from "./editorStore";
 import { MeasurementEditor } from "./MeasurementEditor";
@@ -22,6 +23,7 @@ async function loadInitialState(db, { measurementId, jobId, quoteId }) {
 
 /** Route params: `{ measurementId?, jobId?, quoteId? }`. With `quoteId`, Add to quote returns to that quote's editor. */
 export function MeasurementEditorScreen({ route }) {
+  const { t } = useFormat();
   const params = route.params ?? {};
   const query = useDatabaseQuery(loadInitialState, params);
 
@@ -29,7 +31,7 @@ export function MeasurementEditorScreen({ route }) {
   const [store, setStore] = useState(null);
   if (store === null && query.data) setStore(createEditorStore(query.data));
 
-  if (store === null) return <PendingScreen query={query} />;
+  if (store === null) return <PendingScreen title={t("measurementEditor.title")} query={query} />;
   return (
     <EditorStoreContext value={store}>
       <MeasurementEditor quoteId={params.quoteId} />

@@ -24,6 +24,14 @@ function describeQuantities(measurement, { t, formatQuantity }) {
   };
 }
 
+// A longer quantity is set smaller, since it has no space to wrap at.
+const MAX_LARGE_QUANTITY_LENGTH = 13;
+
+function getQuantityVariant(quantity, isShort) {
+  if (quantity.length > MAX_LARGE_QUANTITY_LENGTH) return isShort ? "label" : "heading";
+  return isShort ? "heading" : "title";
+}
+
 function LiveQuantity() {
   const format = useFormat();
   const { isShort } = useEditorLayout();
@@ -36,7 +44,7 @@ function LiveQuantity() {
   return (
     <View accessible aria-live="polite" style={styles.quantity}>
       <Text
-        variant={isShort ? "heading" : "title"}
+        variant={getQuantityVariant(quantity, isShort)}
         color={isValid ? "text" : "textSecondary"}
         isFigure
         maxFontSizeMultiplier={MAX_EDITOR_FONT_SCALE}
