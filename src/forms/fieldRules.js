@@ -27,7 +27,7 @@ export function createTextRule({ t, formatDecimal }, { isRequired = false, maxLe
 }
 
 /** Returns the message for a failed result of `parseDecimalInput`. */
-export function describeNumberError({ errorCode, readings }, { t, formatInput }) {
+function describeNumberError({ errorCode, readings }, { t, formatInput }) {
   if (errorCode === "empty") return t("validation.required");
   if (errorCode === "negative") return t("validation.negativeNumber");
   if (errorCode === "ambiguous") {
