@@ -7,7 +7,6 @@ import { Row } from "../../components/Row";
 import { Screen } from "../../components/Screen";
 import { Section } from "../../components/Section";
 import { Text } from "../../components/Text";
-import { buildQuoteNumber } from "../../domain/quoteNumber";
 import { describeCurrency, getCountryName } from "../../i18n/regionOptions";
 import { useApp, useSettings } from "../../state/appContext";
 import { spacing } from "../../theme/tokens";
@@ -30,7 +29,7 @@ export function SettingsScreen({ navigation }) {
   const quoteDefaults = t("settings.quoteDefaultsSummary", {
     vat: format.formatPercent(settings.defaultVatPct),
     validity: format.formatQuantity(settings.defaultValidityDays, "day"),
-    number: buildQuoteNumber(services.clock.getNow().getFullYear(), settings.nextQuoteSeq),
+    number: settings.nextQuoteSeq,
   });
 
   return (
