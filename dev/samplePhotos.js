@@ -80,7 +80,7 @@ const SAMPLES = {
 };
 
 /** Returns the JPEG bytes of the sample photo `name`: "balcony" or "kitchen". */
-export function drawSamplePhoto(name = "balcony") {
+function drawSamplePhoto(name) {
   const { width, height, draw } = SAMPLES[name];
   const surface = Skia.Surface.Make(width * PIXELS_PER_UNIT, height * PIXELS_PER_UNIT);
   const canvas = surface.getCanvas();

@@ -112,8 +112,7 @@ test("acceptance check 9: two labels, one of them dragged, reopen in place on a 
 test("a label dragged after a pinch keeps its position on the photo", async ({ page }) => {
   const app = await openEditor(page);
   await addLabel(app, "Sill", 0.5, 0.5);
-  const label = page.getByRole("button", { name: "Label: Sill" });
-  const fittedBox = await label.boundingBox();
+  const fittedBounds = await findBoundsOnScreen(page, BLUE);
   const { x, y } = await getPhotoPoint(page, 0.5, 0.4);
   await moveFingers(page, [
     [
@@ -126,12 +125,12 @@ test("a label dragged after a pinch keeps its position on the photo", async ({ p
     ],
   ]);
   await app.waitUntilIdle();
-  const zoomedBox = await label.boundingBox();
-  const zoom = zoomedBox.width / fittedBox.width;
+  const { left, top, right, bottom } = await findBoundsOnScreen(page, BLUE);
+  const zoom = (right - left) / (fittedBounds.right - fittedBounds.left);
   expect(zoom).toBeGreaterThan(1.5);
 
   const photoBox = await getPhotoBox(page);
-  const start = { x: zoomedBox.x + zoomedBox.width / 2, y: zoomedBox.y + zoomedBox.height / 2 };
+  const start = await getPhotoPoint(page, (left + right) / 2, (top + bottom) / 2);
   const end = { x: start.x + 0.08 * photoBox.width * zoom, y: start.y - 0.06 * photoBox.height * zoom };
   await moveFingers(page, [[start, end]]);
   await saveAndReopen(app);

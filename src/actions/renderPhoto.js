@@ -1,6 +1,7 @@
 import { getAnnotatedPhoto } from "../db/annotatedPhotos";
 import { AppError } from "../domain/appError";
 import { MAX_PHOTO_SIZE, THUMBNAIL_SIZE } from "../domain/photoLimits";
+import { TEMP_DIRECTORY } from "../domain/storagePaths";
 
 const THUMBNAIL_QUALITY = 85;
 const SHARED_IMAGE_QUALITY = 90;
@@ -39,7 +40,7 @@ export async function sharePhoto(app, annotatedPhoto, title) {
   const { files, sharing, clock } = app.services;
   const { bytes } = await renderJpeg(app, annotatedPhoto, { maxSize: MAX_PHOTO_SIZE, quality: SHARED_IMAGE_QUALITY });
   // The receiving app reads the file after the share sheet closes, so each share has its own.
-  const path = `cache/temp/Tapeline-${clock.getNow().getTime()}.jpg`;
+  const path = `${TEMP_DIRECTORY}/Tapeline-${clock.getNow().getTime()}.jpg`;
   try {
     await files.writeBytes(path, bytes);
   } catch (error) {

@@ -123,6 +123,15 @@ describe("dimension lines", () => {
     expect(await listPhotoAnnotations(app.db, photoId)).toMatchObject([{ measurementId, dimensionKey: "b" }]);
   });
 
+  test("linking a line keeps the note typed for it", async () => {
+    await openEditor();
+    await drawLine();
+    await fillIn("Note below it", "Inside the frame");
+    await tap("From a measurement");
+    await tap("Width 120 cm");
+    expect(queryAnnotation("Dimension line: 120 cm, Inside the frame")).toBeOnTheScreen();
+  });
+
   test("a drag of a few points draws nothing", async () => {
     await openEditor();
     await tap("Dimension");
@@ -146,10 +155,11 @@ describe("dimension lines", () => {
 
 describe("dragging", () => {
   test("at twice the zoom a label moves half as far on the photo", async () => {
-    await openEditor([DOOR_LABEL]);
+    const { app, photoId } = await openEditor([DOOR_LABEL]);
     await pinchPhoto(195, 260, 2);
-    await dragOnPhoto([195, 260], [295, 60]);
-    expect(getAnnotationPosition("Label: Door")).toEqual([245, 160]);
+    await dragOnPhoto([195, 260], [273, 52]);
+    await tap("Save");
+    expect(await listPhotoAnnotations(app.db, photoId)).toMatchObject([{ x: 0.6, y: 0.3 }]);
   });
 
   test("a drag causes no React render until it is released", async () => {
@@ -197,6 +207,12 @@ describe("without gestures", () => {
     await openEditor([WIDTH_LINE]);
     await performAccessibilityAction("End of line: 360 cm", "moveDown");
     expect(getAnnotationPosition("End of line: 360 cm")).toEqual([351, 142]);
+  });
+
+  test("a label that zooming pushes out of view stays within a screen reader's reach", async () => {
+    await openEditor([{ ...DOOR_LABEL, x: 0.2 }]);
+    await pinchPhoto(195, 260, 4);
+    expect(getAnnotationPosition("Label: Door")).toEqual([22, 260]);
   });
 
   test("a screen reader deletes a label", async () => {

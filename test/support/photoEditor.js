@@ -54,7 +54,7 @@ export async function addLabel(text, x, y) {
   await tap("Add");
 }
 
-/** Returns the `[x, y]` of the annotation part named `name`, on the photo at its fitted size. */
+/** Returns the `[x, y]` of the annotation part named `name`, in the view. */
 export function getAnnotationPosition(name) {
   const { left, top, width, height } = StyleSheet.flatten(screen.getByRole("button", { name }).props.style);
   return [Math.round(left + width / 2), Math.round(top + height / 2)];

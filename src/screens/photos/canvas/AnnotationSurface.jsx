@@ -36,7 +36,7 @@ export function AnnotationSurface({ canvasState, frame, image, shapes, tool, edi
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={frame.view}>
         <PhotoCanvas canvasState={canvasState} frame={frame} image={image} />
-        <AnnotationTargets shapes={shapes} viewport={canvasState.viewport} frame={frame} editor={editor} />
+        <AnnotationTargets shapes={shapes} viewport={canvasState.renderedViewport} frame={frame} editor={editor} />
       </View>
     </GestureDetector>
   );

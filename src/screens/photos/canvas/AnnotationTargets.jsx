@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { getLinePoints, getPillCenter, moveShape } from "../../../domain/annotationGeometry";
-import { createFittedViewport, getViewPoint, getViewScale } from "../../../domain/photoViewport";
+import { clamp, getLinePoints, getPillCenter, moveShape } from "../../../domain/annotationGeometry";
+import { getViewPoint } from "../../../domain/photoViewport";
 import { useFormat } from "../../../state/appContext";
 import { sizes } from "../../../theme/tokens";
 
@@ -14,15 +13,20 @@ const MOVE_OFFSETS = {
   moveDown: { x: 0, y: STEP },
 };
 
-function getTargetStyle(scenePoint, frame) {
-  const { x, y } = getViewPoint(scenePoint, createFittedViewport(frame.scene), frame);
-  return [styles.target, { left: x - sizes.touchTarget / 2, top: y - sizes.touchTarget / 2 }];
+// A target stays inside the view, because a screen reader skips an element that is clipped away.
+function getTargetStyle(scenePoint, viewport, frame) {
+  const size = sizes.touchTarget;
+  const { x, y } = getViewPoint(scenePoint, viewport, frame);
+  const left = clamp(x - size / 2, 0, frame.view.width - size);
+  const top = clamp(y - size / 2, 0, frame.view.height - size);
+  return [styles.target, { left, top }];
 }
 
-function AnnotationTarget({ shape, part, frame, editor }) {
+function AnnotationTarget({ shape, part, viewport, frame, editor }) {
   const { t } = useFormat();
   const { scene } = frame;
   const text = [shape.value, shape.caption].filter(Boolean).join(", ");
+  const point = part === "pill" ? getPillCenter(shape, scene) : getLinePoints(shape, scene)[part];
   const actions = ["activate", "delete", ...Object.keys(MOVE_OFFSETS)];
 
   function performAction({ nativeEvent: { actionName } }) {
@@ -39,7 +43,7 @@ function AnnotationTarget({ shape, part, frame, editor }) {
       accessibilityActions={actions.map((name) => ({ name, label: t(`annotationActions.${name}`) }))}
       onAccessibilityAction={performAction}
       onAccessibilityTap={() => editor.editAnnotation(shape.id)}
-      style={getTargetStyle(part === "pill" ? getPillCenter(shape, scene) : getLinePoints(shape, scene)[part], frame)}
+      style={getTargetStyle(point, viewport, frame)}
     />
   );
 }
@@ -48,23 +52,11 @@ function AnnotationTarget({ shape, part, frame, editor }) {
  * Invisible elements over the canvas, through which a screen reader reads, edits, moves and deletes annotations.
  * Touches on them still reach the parent's gestures. `pointerEvents="none"` would hide them from explore by touch.
  */
-export function AnnotationTargets({ shapes, viewport, frame, editor }) {
-  const zoomStyle = useAnimatedStyle(() => {
-    const { zoom, x, y } = viewport.get();
-    const scale = getViewScale(viewport.get(), frame);
-    const translateX = (frame.scene.width / 2 - x) * scale;
-    const translateY = (frame.scene.height / 2 - y) * scale;
-    return { transform: [{ translateX }, { translateY }, { scale: zoom }] };
-  });
-
-  return (
-    <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
-      {shapes.flatMap((shape) =>
-        (shape.kind === "label" ? ["pill"] : ["pill", "start", "end"]).map((part) => (
-          <AnnotationTarget key={`${shape.id} ${part}`} shape={shape} part={part} frame={frame} editor={editor} />
-        )),
-      )}
-    </Animated.View>
+export function AnnotationTargets({ shapes, ...props }) {
+  return shapes.flatMap((shape) =>
+    (shape.kind === "label" ? ["pill"] : ["pill", "start", "end"]).map((part) => (
+      <AnnotationTarget key={`${shape.id} ${part}`} shape={shape} part={part} {...props} />
+    )),
   );
 }
 

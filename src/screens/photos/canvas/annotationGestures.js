@@ -61,7 +61,7 @@ export function createLongPressGesture({ viewport, shapes, drag, touchStart }, f
  * the others. React hears of a drag only when it is released.
  */
 export function createDragGesture(canvasState, frame, { tool, nextColor, onMove, onAdd }) {
-  const { viewport, shapes, selectedId, drag, touchStart } = canvasState;
+  const { viewport, shapes, selectedId, drag, touchStart, reportViewport } = canvasState;
 
   function startDrag(viewPoint) {
     "worklet";
@@ -123,7 +123,8 @@ export function createDragGesture(canvasState, frame, { tool, nextColor, onMove,
     })
     .onEnd((event, isSuccess) => {
       const current = drag.get();
-      if (!current || !isSuccess) drag.set(null);
+      if (!current) reportViewport();
+      else if (!isSuccess) drag.set(null);
       else if (current.original) releaseShape(current.shape);
       else releaseNewLine(current.shape);
     });

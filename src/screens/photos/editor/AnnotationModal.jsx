@@ -54,8 +54,10 @@ export function AnnotationModal({ annotation, measurements, isNew, shouldStartLi
   }
 
   // A linked label's caption comes from its measurement, while a line keeps its own.
-  function closeWithLink(link) {
-    closeWithContent({ ...link, caption: isLabel ? "" : annotation.caption });
+  async function closeWithLink(link) {
+    if (isLabel) closeWithContent(link);
+    else if (await form.trigger("caption")) closeWithContent({ ...link, caption: form.getValues("caption").trim() });
+    else setSource("typed");
   }
 
   const submit = form.handleSubmit(closeWithContent);

@@ -51,12 +51,7 @@ export function PhotoEditor({ title, annotatedPhoto, image, fonts, measurementId
   });
   const [share, isSharing] = useAction(() => sharePhoto(app, { ...annotatedPhoto, annotations }, title));
   const deletePhoto = useDeletePhoto(photo, closeEditor);
-  const showMenu = useEditorMenu({
-    viewport: canvasState.viewport,
-    frame,
-    addAnnotation: editor.addAnnotation,
-    deletePhoto,
-  });
+  const showMenu = useEditorMenu({ canvasState, frame, addAnnotation: editor.addAnnotation, deletePhoto });
 
   const actions = (
     <>

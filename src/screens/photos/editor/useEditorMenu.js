@@ -6,14 +6,14 @@ import { useFormat } from "../../../state/appContext";
 const ZOOM_STEP = 2;
 
 /** Returns a function that shows the editor's menu, which has a button for what is otherwise done by a gesture. */
-export function useEditorMenu({ viewport, frame, addAnnotation, deletePhoto }) {
+export function useEditorMenu({ canvasState, frame, addAnnotation, deletePhoto }) {
   const { t } = useFormat();
   const showMenu = useShowMenu();
+  const { renderedViewport: viewport, setViewport } = canvasState;
 
   return function showEditorMenu() {
-    const current = viewport.get();
-    const { x, y } = getRelativePoint(current, frame.scene);
-    const halfLength = 0.3 / current.zoom;
+    const { x, y } = getRelativePoint(viewport, frame.scene);
+    const halfLength = 0.3 / viewport.zoom;
     const viewCenter = { x: frame.view.width / 2, y: frame.view.height / 2 };
     return showMenu({
       title: t("photoEditor.title"),
@@ -24,15 +24,15 @@ export function useEditorMenu({ viewport, frame, addAnnotation, deletePhoto }) {
           label: t("photoEditor.addDimension"),
           onPress: () => addAnnotation({ x: x - halfLength, y, endX: x + halfLength, endY: y }),
         },
-        current.zoom < MAX_ZOOM && {
+        viewport.zoom < MAX_ZOOM && {
           icon: "add-circle-outline",
           label: t("photoEditor.zoomIn"),
-          onPress: () => viewport.set(zoomViewport(current, ZOOM_STEP, viewCenter, frame)),
+          onPress: () => setViewport(zoomViewport(viewport, ZOOM_STEP, viewCenter, frame)),
         },
-        current.zoom > 1 && {
+        viewport.zoom > 1 && {
           icon: "scan-outline",
           label: t("photoEditor.fit"),
-          onPress: () => viewport.set(createFittedViewport(frame.scene)),
+          onPress: () => setViewport(createFittedViewport(frame.scene)),
         },
         { icon: "trash-outline", label: t("photoEditor.deletePhoto"), isDestructive: true, onPress: deletePhoto },
       ],
