@@ -3,7 +3,7 @@ import { listPhotoAnnotations } from "../../src/db/photoAnnotations";
 import { getPhoto, listJobPhotos } from "../../src/db/photos";
 import { getSettings, updateSettings } from "../../src/db/settings";
 import { isStorageFullError } from "../../src/domain/appError";
-import { getStoragePath } from "../../src/domain/storagePaths";
+import { DATA_DIRECTORY, getStoragePath } from "../../src/domain/storagePaths";
 import { createAppWithJob, createTestPhoto, decodeImage } from "../support/photos";
 import { fillStorage } from "../support/storageFull";
 
@@ -21,7 +21,7 @@ async function listFiles(directory) {
 
 async function expectNothingStored() {
   expect(await listJobPhotos(app.db, jobId)).toEqual([]);
-  expect(await listFiles(getStoragePath("media"))).toEqual([]);
+  expect(await listFiles(`${DATA_DIRECTORY}/media`)).toEqual([]);
   expect(await listFiles("cache/picker")).toEqual([]);
 }
 
@@ -127,6 +127,6 @@ describe("deletePhoto", () => {
     const photo = await getPhoto(app.db, await createTestPhoto(app, jobId));
     await fillStorage(app.db);
     await expect(deletePhoto(app, photo)).rejects.toMatchObject({ message: "database or disk is full" });
-    expect(await listFiles(getStoragePath("media"))).toHaveLength(2);
+    expect(await listFiles(`${DATA_DIRECTORY}/media`)).toHaveLength(2);
   });
 });
