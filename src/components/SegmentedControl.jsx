@@ -58,7 +58,7 @@ const useStyles = createStyleHook((colors) => ({
     padding: spacing.xs,
     borderRadius: radii.field,
   },
-  iconSegment: { flexBasis: 0, paddingHorizontal: 0 },
+  iconSegment: { minWidth: 52, paddingHorizontal: 2 },
   textSegment: { paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.selectedSegment, boxShadow: shadows.glow },
 }));
