@@ -8,7 +8,7 @@ import { listScenes, runScene } from "./support/scenes";
 for (const scene of listScenes()) {
   test(`scene ${scene.id} is accessible, fits a 320 pt screen and logs no error`, async ({ page }) => {
     await emulatePhone(page, { ...PHONES[1], height: scene.height ?? PHONES[1].height });
-    const { errors } = await runScene(page, scene, "tr");
+    const { errors } = await runScene(page, scene, { language: "tr" });
 
     expect.soft(await page.evaluate(findLayoutProblems)).toEqual([]);
     expect(errors.filter((message) => !message.includes("(simulated)") && !scene.expectedError?.test(message))).toEqual(

@@ -4,6 +4,7 @@ import { showShareCard } from "./shareCard";
 const CONTROLS = [
   { name: "data", label: "Start with", choices: { empty: "A fresh install", sample: "Sample data" } },
   { name: "locale", label: "Phone language", choices: { "": "Browser's", "en-GB": "English", "tr-TR": "Türkçe" } },
+  { name: "fontScale", label: "Text size", choices: { "": "100 %", 1.3: "130 %", "2.0": "200 %" } },
   { name: "shareLike", label: "Share like", choices: { android: "Android", ios: "iPhone" } },
   { name: "whatsApp", label: "WhatsApp", choices: { "": "Installed", missing: "Not installed" } },
   { name: "camera", label: "Camera", choices: { "": "Allowed", denied: "Denied" } },

@@ -5,6 +5,7 @@ export function readPreviewOptions() {
     data: params.get("data") ?? "empty",
     locale: params.get("locale") ?? navigator.language,
     now: params.has("now") ? new Date(params.get("now")) : undefined,
+    fontScale: Number(params.get("fontScale") ?? 1),
     shareLike: params.get("shareLike") ?? "android",
     isWhatsAppInstalled: params.get("whatsApp") !== "missing",
     isCameraDenied: params.get("camera") === "denied",

@@ -4,6 +4,7 @@ import { Asset } from "expo-asset";
 import { createPreviewServices } from "../services/createPreviewServices";
 import { createFaults } from "../services/faults";
 import { addStyles } from "./dom";
+import { emulateFontScale } from "./fontScale";
 import { readPreviewOptions } from "./previewOptions";
 import { showShareCard } from "./shareCard";
 
@@ -23,6 +24,7 @@ async function showShare(files, share) {
 export async function startPreview() {
   addStyles(PHONE_STYLES);
   const options = readPreviewOptions();
+  if (options.fontScale !== 1) emulateFontScale(options.fontScale);
   const faults = createFaults();
   const onShare = (share) => options.isAutomated || showShare(services.files, share);
   const [services] = await Promise.all([

@@ -4,6 +4,8 @@ export const PHONES = [
   { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
 ];
 
+export const LARGE_FONT_SCALE = 2;
+
 const sessions = new WeakMap();
 
 export async function emulatePhone(page, { width, height, insets }) {

@@ -23,10 +23,10 @@ function collectErrors(page) {
 }
 
 /** Brings the app to the state that `scene` describes. Returns the controls of openApp, and the logged `errors`. */
-export async function runScene(page, scene, language) {
+export async function runScene(page, scene, { language, fontScale = 1 }) {
   const errors = collectErrors(page);
   try {
-    const controls = await openApp(page, { ...scene, language });
+    const controls = await openApp(page, { ...scene, language, options: { ...scene.options, fontScale } });
     await scene.steps?.(controls);
     await waitUntilIdle(page);
     return { ...controls, errors };
