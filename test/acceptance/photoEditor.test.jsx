@@ -1,7 +1,6 @@
 import { Skia } from "@shopify/react-native-skia";
 import { render, screen } from "@testing-library/react-native";
 import { Profiler } from "react";
-import { App } from "../../App";
 import { createMeasurement } from "../../src/db/measurements";
 import { listPhotoAnnotations } from "../../src/db/photoAnnotations";
 import { listJobPhotos } from "../../src/db/photos";
@@ -18,7 +17,7 @@ import {
 import { createAppWithJob, createTestPhoto, decodeImage } from "../support/photos";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { fillIn, tap, waitUntilIdle } from "../support/user";
+import { fillIn, tap } from "../support/user";
 
 const DOOR_LABEL = { x: 0.5, y: 0.5, text: "Door" };
 const WIDTH_LINE = { x: 0.1, y: 0.25, endX: 0.9, endY: 0.25, lengthCm: "360" };
@@ -166,12 +165,7 @@ describe("dragging", () => {
     const { app, jobId } = await createAppWithJob();
     const photoId = await createTestPhoto(app, jobId, { annotations: [DOOR_LABEL] });
     const onRender = jest.fn();
-    render(
-      <Profiler id="app" onRender={onRender}>
-        <App services={app.services} />
-      </Profiler>,
-    );
-    await waitUntilIdle();
+    await renderApp(app, { wrapper: (props) => <Profiler id="app" onRender={onRender} {...props} /> });
     await openRoute("PhotoEditor", { photoId });
     await layOutPhoto();
     onRender.mockClear();

@@ -17,9 +17,9 @@ export function getCurrentRoute() {
 /**
  * Starts the whole app on the storage of `app`, a result of createTestApp, and waits for its first screen.
  * `app.db` stays usable for arranging data beforehand and for assertions; the screens have their own connection,
- * which is returned as `appDriver` for `fillStorage`.
+ * which is returned as `appDriver` for `fillStorage`. `renderOptions` go to Testing Library's `render`.
  */
-export async function renderApp(app) {
+export async function renderApp(app, renderOptions) {
   const testApp = app ?? (await createTestApp());
   const { sqlite } = testApp.services;
   const appDriver = {};
@@ -36,7 +36,9 @@ export async function renderApp(app) {
       },
     },
   };
-  render(<App services={services} />);
+  // Toasts, progress dialogs and the double tap guard then behave the same on a busy machine as on an idle one.
+  jest.useFakeTimers({ doNotFake: ["nextTick", "queueMicrotask", "setImmediate", "clearImmediate"] });
+  render(<App services={services} />, renderOptions);
   await waitUntilIdle();
   return { ...testApp, appDriver };
 }

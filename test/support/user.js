@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-const IDLE_TURN_COUNT = 4;
 const PRESSABLE_ROLES = /^(button|radio|switch|checkbox|link)$/;
 
-// Each interaction moves `performance.now` on by a second, as a person is slower than the app's double tap guard.
-const getRealTime = performance.now.bind(performance);
-let timeOffset = 0;
-performance.now = () => getRealTime() + timeOffset;
+// React renders when an act() scope ends, so each query that follows a render needs a turn of its own.
+const TURN_COUNT = 5;
+// The turns of one interaction outlast DOUBLE_TAP_MS, and those between the taps of a double tap do not.
+const IDLE_TURN_MS = 100;
+const DOUBLE_TAP_TURN_MS = 10;
 
 let tapCount = 0;
 
@@ -16,19 +16,20 @@ export function getTapCount() {
   return tapCount;
 }
 
-/** Lets queued database calls, and the renders that they cause, finish. */
-export async function waitUntilIdle() {
-  for (let turn = 0; turn < IDLE_TURN_COUNT; turn++) {
-    await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
-  }
+async function runTurns(turnMs) {
+  for (let turn = 0; turn < TURN_COUNT; turn++) await act(() => jest.advanceTimersByTimeAsync(turnMs));
 }
 
-async function interact(dispatchEvent) {
-  timeOffset += 1000;
+/** Lets queued database calls, short timers and the renders that they cause finish. renderApp fakes the timers. */
+export function waitUntilIdle() {
+  return runTurns(IDLE_TURN_MS);
+}
+
+async function interact(dispatchEvent, turnMs = IDLE_TURN_MS) {
   await act(async () => {
     dispatchEvent();
   });
-  await waitUntilIdle();
+  await runTurns(turnMs);
 }
 
 function findPressable(target) {
@@ -43,18 +44,14 @@ export async function tap(target) {
   await interact(() => fireEvent.press(element));
 }
 
-/** Taps twice, the second time after the first tap's work has finished but within the double tap interval. */
+/** Taps again while the first tap's work runs, and once more after it has finished, all within DOUBLE_TAP_MS. */
 export async function doubleTap(target) {
   const element = await findPressable(target);
-  const getTime = performance.now;
-  const frozenTime = getTime() + 1000;
-  performance.now = () => frozenTime;
   await interact(() => {
     fireEvent.press(element);
     fireEvent.press(element);
-  });
+  }, DOUBLE_TAP_TURN_MS);
   await interact(() => fireEvent.press(element));
-  performance.now = getTime;
 }
 
 /** Replaces the text of the field labelled `label`. */

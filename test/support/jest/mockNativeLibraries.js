@@ -13,5 +13,11 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 64 }),
 }));
 
+// react-native-draggable-flatlist still uses InteractionManager. Every other deprecation notice is printed.
+jest.mock("react-native/Libraries/Utilities/warnOnce", () => {
+  const warnOnce = jest.requireActual("react-native/Libraries/Utilities/warnOnce").default;
+  return { __esModule: true, default: (key, text) => key !== "interaction-manager-deprecated" && warnOnce(key, text) };
+});
+
 // React Native's Animated then jumps to the final value, instead of rendering frames outside act().
 require("react-native").Platform.constants.isDisableAnimations = true;

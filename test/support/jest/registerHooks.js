@@ -1,4 +1,7 @@
 import { removeTemporaryDirectories } from "../services/temporaryDirectories";
 
-afterEach(() => globalThis.setTimeZone());
+afterEach(() => {
+  globalThis.setTimeZone();
+  jest.useRealTimers();
+});
 afterAll(removeTemporaryDirectories);
