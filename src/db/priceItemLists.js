@@ -109,6 +109,11 @@ export function countPriceItems(db, currency) {
   );
 }
 
+export async function hasPricedItems(db, currency) {
+  const { sql, params } = joinConditions(buildFilterConditions({ filter: "priced", currency }));
+  return Boolean(await db.getFirst(`SELECT 1 FROM priceItems WHERE ${sql} LIMIT 1`, params));
+}
+
 /** Returns the `{ id, kind }` of every item that listPriceItems would page through. */
 export function listPriceItemKeys(db, criteria) {
   const { sql, params } = joinConditions(buildFilterConditions(criteria));

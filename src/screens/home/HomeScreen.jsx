@@ -11,6 +11,7 @@ import { useFormat } from "../../state/appContext";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { useToday } from "../../state/useToday";
 import { BackupReminder } from "../backup/BackupReminder";
+import { PriceReminder } from "../priceList/PriceReminder";
 import { NoQuotes } from "../quotes/NoQuotes";
 import { useNewQuote } from "../quotes/useNewQuote";
 import { FollowUpCard } from "./FollowUpCard";
@@ -74,6 +75,7 @@ export function HomeScreen() {
     <Screen header={<HomeHeader />} footer={footer}>
       <CountTiles counts={overview.data?.counts} />
       <HubTiles />
+      <PriceReminder />
       <BackupReminder />
       {overview.data ? <QuoteSections {...overview.data} /> : <QueryState query={overview} />}
     </Screen>
