@@ -22,6 +22,11 @@ async function addEdgeCaseItems({ app, load }) {
   return { longItemId };
 }
 
+async function keepOneUnpricedItem({ app, load }) {
+  await app.db.run("UPDATE priceItems SET active = 0 WHERE unitPrice IS NULL");
+  await load("db/priceItems").createPriceItem(app.db, { name: "Hinge", kind: "material", unit: "piece" });
+}
+
 async function findFirstKit({ app, load }) {
   return { kitId: (await load("db/kits").listKits(app.db))[0].id };
 }
@@ -88,6 +93,7 @@ const pressKey =
     press(t(key, params));
 
 export const scenes = [
+  { name: "reminder", data: "setup" },
   { name: "list", route: "PriceList" },
   { name: "listLongValues", route: "PriceList", prepare: addEdgeCaseItems },
   { name: "listUnpriced", data: "setup", route: "PriceList" },
@@ -104,6 +110,17 @@ export const scenes = [
   },
   { name: "listMenu", route: "PriceList", steps: pressKey("common.more") },
   { name: "quickPrice", data: "setup", route: "PriceList", steps: pressKey("priceList.fillInPrices") },
+  {
+    name: "listNoneUnpriced",
+    route: "PriceList",
+    prepare: keepOneUnpricedItem,
+    async steps({ fill, press, t }) {
+      await press(t("priceList.filters.unpriced", { number: 1 }));
+      await press(t("priceList.fillInPrices"));
+      await fill(t("priceItem.unitPrice"), "45");
+      await press(t("priceList.saveAndNext"));
+    },
+  },
 
   { name: "itemNew", route: "PriceItemEditor" },
   { name: "itemEdit", route: openItem, prepare: addEdgeCaseItems },
@@ -135,6 +152,14 @@ export const scenes = [
     route: "KitEditor",
     prepare: deleteAllItems,
     steps: pressKey("priceList.addItem"),
+  },
+  {
+    name: "pickerNoResults",
+    route: "KitEditor",
+    async steps({ fill, press, t }) {
+      await press(t("priceList.addItem"));
+      await fill(t("priceList.search"), "xyz");
+    },
   },
   {
     name: "pickerNewItem",

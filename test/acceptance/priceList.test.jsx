@@ -52,6 +52,25 @@ describe("the list", () => {
   });
 });
 
+describe("the reminder on Home", () => {
+  async function openHome(items) {
+    const app = await createTestApp();
+    for (const fields of items) await createTestItem(app.db, fields);
+    await renderApp(app);
+  }
+
+  test("it opens the price list while no item has a price", async () => {
+    await openHome(UNPRICED_ITEMS);
+    await tap("Enter your prices");
+    expect(screen.getByText("3 items have no price yet.")).toBeOnTheScreen();
+  });
+
+  test("it is absent once one item has a price", async () => {
+    await openHome([GLASS, ...UNPRICED_ITEMS]);
+    expect(screen.queryByText("Enter your prices")).toBeNull();
+  });
+});
+
 describe("the item editor", () => {
   test("a new item is saved with every field", async () => {
     const { db } = await openPriceList([]);
@@ -195,6 +214,13 @@ describe("changing prices by a percentage", () => {
     await tap("Change 2 prices");
     await tap("Change prices");
     expect(await getPricesByName(db)).toEqual({ "Glass panel": "900", Fitting: "315" });
+  });
+
+  test("one tap selects the items of both groups", async () => {
+    await openPriceList([GLASS, FITTING]);
+    await openRoute("PriceAdjustment");
+    await tap("Select every item");
+    expect(screen.getByRole("button", { name: "Change 2 prices" })).toBeOnTheScreen();
   });
 
   test("lowering by 100% is refused", async () => {

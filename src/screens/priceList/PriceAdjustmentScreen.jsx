@@ -83,12 +83,16 @@ export function PriceAdjustmentScreen({ navigation }) {
   );
   const footer = (
     <BottomBar>
-      <Button
-        label={selectedIds.size > 0 ? t("priceAdjustment.apply", countParams) : t("priceAdjustment.selectItems")}
-        isDisabled={selectedIds.size === 0}
-        isBusy={isSubmitting}
-        onPress={submit}
-      />
+      {selectedIds.size > 0 ? (
+        <Button label={t("priceAdjustment.apply", countParams)} isBusy={isSubmitting} onPress={submit} />
+      ) : (
+        <Button
+          label={t("priceAdjustment.selectEveryItem")}
+          variant="secondary"
+          isDisabled={itemKeys.length === 0}
+          onPress={() => toggleIds(itemKeys.map(({ id }) => id))}
+        />
+      )}
     </BottomBar>
   );
 

@@ -6,6 +6,8 @@ import { useFormat } from "../../state/appContext";
 
 // A longer price would leave the name too little room on a small phone.
 const MAX_TRAILING_PRICE_LENGTH = 12;
+// The no-break space keeps the dot from starting a line.
+const SEPARATOR = "\u00A0· ";
 
 /** "per m² · 10% waste · min. 0.300 m²" */
 export function describePriceItem({ unit, wastePct, minimumQuantity }, format) {
@@ -16,7 +18,7 @@ export function describePriceItem({ unit, wastePct, minimumQuantity }, format) {
     minimumQuantity && t("priceItem.minimumSummary", { quantity: format.formatQuantity(minimumQuantity, unit) }),
   ]
     .filter(Boolean)
-    .join(" · ");
+    .join(SEPARATOR);
 }
 
 /** An item with its price in `currency`, which `trailing` replaces if given. Other props go to Row. */

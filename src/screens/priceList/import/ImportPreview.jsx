@@ -7,6 +7,7 @@ import { Button } from "../../../components/Button";
 import { EmptyState } from "../../../components/EmptyState";
 import { FilterChips } from "../../../components/FilterChips";
 import { Header } from "../../../components/Header";
+import { useShowModal } from "../../../components/modals/ModalProvider";
 import { useConfirm } from "../../../components/modals/useConfirm";
 import { useDiscardGuard } from "../../../components/modals/useDiscardGuard";
 import { PagedList } from "../../../components/PagedList";
@@ -18,6 +19,7 @@ import { useApp } from "../../../state/appContext";
 import { showToast } from "../../../state/toasts";
 import { useAction } from "../../../state/useAction";
 import { PriceItemRow } from "../PriceItemRow";
+import { ColumnsModal } from "./ColumnsModal";
 import { ImportQuestions } from "./ImportQuestions";
 import { ChangedItemRow, RejectedRow } from "./ImportRows";
 import { ImportSource } from "./ImportSource";
@@ -35,6 +37,7 @@ export function ImportPreview({ priceImport }) {
   const app = useApp();
   const { t, formatDecimal } = app.format;
   const navigation = useNavigation();
+  const showModal = useShowModal();
   const confirm = useConfirm();
   const { source, preview } = priceImport;
   const [chosenTab, setChosenTab] = useState(null);
@@ -51,6 +54,11 @@ export function ImportPreview({ priceImport }) {
   const itemCount = preview.newItems.length + preview.changedItems.length;
   const hasColumns = preview.missingFields.length === 0;
   const progress = writeProgress ?? priceImport.progress;
+
+  async function chooseColumns() {
+    const columns = await showModal(ColumnsModal, { sheet: source.sheet, initialColumns: source.columns });
+    if (columns && columns !== source.columns) priceImport.changeColumns(columns);
+  }
 
   function confirmOpenQuestions() {
     return confirm({
@@ -78,7 +86,7 @@ export function ImportPreview({ priceImport }) {
 
   const header = (
     <>
-      <ImportSource priceImport={priceImport} />
+      <ImportSource priceImport={priceImport} onChooseColumns={chooseColumns} />
       {preview.questions.length > 0 && (
         <ImportQuestions
           questions={preview.questions}
@@ -109,14 +117,21 @@ export function ImportPreview({ priceImport }) {
   const footer = (
     <BottomBar>
       {progress > 0 && <ProgressBar label={t("priceImport.working")} progress={progress} />}
-      <Button
-        label={itemCount > 0 ? t("priceImport.apply", getCountParams(itemCount)) : t("priceImport.nothingToImport")}
-        isDisabled={itemCount === 0 || priceImport.progress !== null}
-        isBusy={progress !== null}
-        onPress={importItems}
-      />
+      {hasColumns ? (
+        <Button
+          label={itemCount > 0 ? t("priceImport.apply", getCountParams(itemCount)) : t("priceImport.nothingToImport")}
+          isDisabled={itemCount === 0 || priceImport.progress !== null}
+          isBusy={progress !== null}
+          onPress={importItems}
+        />
+      ) : (
+        <Button label={t("priceImport.chooseColumns")} onPress={chooseColumns} />
+      )}
     </BottomBar>
   );
+  const emptyStateProps = hasColumns
+    ? { icon: "list-outline", tone: "neutral", message: t(`priceImport.emptyTabs.${tab}`) }
+    : { icon: "help-outline", tone: "warning", title: t(`priceImport.missingColumns.${preview.missingFields[0]}`) };
 
   return (
     <Screen isScrollable={false} header={<Header title={t("priceImport.title")} />} footer={footer}>
@@ -124,11 +139,7 @@ export function ImportPreview({ priceImport }) {
         query={{ rows }}
         header={header}
         renderRow={(row) => renderPreviewRow(row, preview.currency)}
-        emptyState={
-          hasColumns ? (
-            <EmptyState icon="list-outline" tone="neutral" message={t(`priceImport.emptyTabs.${tab}`)} isCompact />
-          ) : null
-        }
+        emptyState={<EmptyState {...emptyStateProps} isCompact />}
       />
     </Screen>
   );

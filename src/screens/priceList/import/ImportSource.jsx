@@ -1,16 +1,13 @@
 import { StyleSheet, View } from "react-native";
-import { Banner } from "../../../components/Banner";
 import { CardList } from "../../../components/Card";
 import { Chip } from "../../../components/Chip";
 import { IconTile } from "../../../components/IconTile";
 import { useShowMenu } from "../../../components/modals/MenuModal";
-import { useShowModal } from "../../../components/modals/ModalProvider";
 import { Row } from "../../../components/Row";
 import { getColumnTitle, PRICE_FILE_FIELDS } from "../../../domain/priceSheet";
 import { normalizeSearchText } from "../../../domain/searchText";
 import { useFormat } from "../../../state/appContext";
 import { spacing } from "../../../theme/tokens";
-import { ColumnsModal } from "./ColumnsModal";
 
 // A short file in a Windows code page holds too little text for reliable detection, so the user can name it.
 const ENCODINGS = {
@@ -22,23 +19,16 @@ const ENCODINGS = {
 };
 
 /** The file, its sheet or encoding, and its columns, each with a way to change it. `priceImport` is usePriceImport. */
-export function ImportSource({ priceImport }) {
+export function ImportSource({ priceImport, onChooseColumns }) {
   const { t, formatDecimal } = useFormat();
-  const showModal = useShowModal();
   const showMenu = useShowMenu();
   const { file, sheet, columns } = priceImport.source;
-  const { missingFields } = priceImport.preview;
   const describeRowCount = ({ rows }) =>
     t("priceImport.rowCount", { count: rows.length, number: formatDecimal(rows.length) });
 
   function describeColumn(field) {
     const [fieldName, title] = [t(`priceFile.columns.${field}`), getColumnTitle(sheet, columns[field])];
     return normalizeSearchText(fieldName) === normalizeSearchText(title) ? fieldName : `${fieldName}: ${title}`;
-  }
-
-  async function chooseColumns() {
-    const nextColumns = await showModal(ColumnsModal, { sheet, initialColumns: columns });
-    if (nextColumns && nextColumns !== columns) priceImport.changeColumns(nextColumns);
   }
 
   function chooseSheet() {
@@ -62,43 +52,34 @@ export function ImportSource({ priceImport }) {
 
   const isEncodingCertain = file.encoding === null || (!file.isEncodingChosen && /^(UTF|ASCII)/.test(file.encoding));
   return (
-    <>
-      <CardList>
+    <CardList>
+      <Row
+        title={file.name}
+        subtitle={describeRowCount(sheet)}
+        leading={<IconTile icon="document-text-outline" tone="success" />}
+        hasChevron
+        aria-label={t("priceImport.replaceFile", { name: file.name })}
+        onPress={priceImport.chooseFile}
+      />
+      {file.sheets.length > 1 && (
+        <Row title={t("priceImport.sheet")} subtitle={sheet.name} hasChevron onPress={chooseSheet} />
+      )}
+      <Row title={t("priceImport.columns")} hasChevron onPress={onChooseColumns}>
+        <View style={styles.chips}>
+          {PRICE_FILE_FIELDS.filter((field) => field in columns).map((field) => (
+            <Chip key={field} label={describeColumn(field)} style={styles.chip} />
+          ))}
+        </View>
+      </Row>
+      {!isEncodingCertain && (
         <Row
-          title={file.name}
-          subtitle={describeRowCount(sheet)}
-          leading={<IconTile icon="document-text-outline" tone="success" />}
+          title={t("priceImport.encoding")}
+          subtitle={t("priceImport.encodingHint")}
           hasChevron
-          aria-label={t("priceImport.replaceFile", { name: file.name })}
-          onPress={priceImport.chooseFile}
-        />
-        {file.sheets.length > 1 && (
-          <Row title={t("priceImport.sheet")} subtitle={sheet.name} hasChevron onPress={chooseSheet} />
-        )}
-        <Row title={t("priceImport.columns")} hasChevron onPress={chooseColumns}>
-          <View style={styles.chips}>
-            {PRICE_FILE_FIELDS.filter((field) => field in columns).map((field) => (
-              <Chip key={field} label={describeColumn(field)} style={styles.chip} />
-            ))}
-          </View>
-        </Row>
-        {!isEncodingCertain && (
-          <Row
-            title={t("priceImport.encoding")}
-            subtitle={t("priceImport.encodingHint")}
-            hasChevron
-            onPress={chooseEncoding}
-          />
-        )}
-      </CardList>
-      {missingFields.length > 0 && (
-        <Banner
-          tone="warning"
-          message={t(`priceImport.missingColumns.${missingFields[0]}`)}
-          actions={[{ label: t("priceImport.chooseColumns"), onPress: chooseColumns }]}
+          onPress={chooseEncoding}
         />
       )}
-    </>
+    </CardList>
   );
 }
 

@@ -3,6 +3,7 @@ import { Banner } from "../../../components/Banner";
 import { BottomBar } from "../../../components/BottomBar";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
+import { EmptyState } from "../../../components/EmptyState";
 import { FormField } from "../../../components/fields/FormField";
 import { Header } from "../../../components/Header";
 import { IconButton } from "../../../components/IconButton";
@@ -11,7 +12,6 @@ import { useConfirm } from "../../../components/modals/useConfirm";
 import { useDiscardGuard } from "../../../components/modals/useDiscardGuard";
 import { PendingScreen, Screen } from "../../../components/Screen";
 import { Section } from "../../../components/Section";
-import { Text } from "../../../components/Text";
 import { createKit, deleteKit, getKit, updateKit } from "../../../db/kits";
 import { createKitSchema, MAX_KIT_ITEMS } from "../../../forms/kitSchema";
 import { useValidatedForm } from "../../../forms/useValidatedForm";
@@ -23,6 +23,18 @@ import { KitItemCard } from "./KitItemCard";
 
 const NEW_KIT = { name: "", items: [] };
 const DEFAULT_BASES = { m2: "area", m: "run", kg: "run", piece: "pieces", set: "pieces" };
+
+function ItemListFooter({ itemCount, onAddItem }) {
+  const { t } = useFormat();
+  const addAction = { label: t("priceList.addItem"), icon: "add", onPress: onAddItem };
+  if (itemCount >= MAX_KIT_ITEMS) return <Banner message={t("kits.full", { max: MAX_KIT_ITEMS })} />;
+  if (itemCount > 0) return <Button variant="secondary" {...addAction} />;
+  return (
+    <Card>
+      <EmptyState icon="layers-outline" tone="purple" message={t("kits.itemsHint")} action={addAction} isCompact />
+    </Card>
+  );
+}
 
 function KitEditor({ kit, navigation }) {
   const { db, format } = useApp();
@@ -101,13 +113,8 @@ function KitEditor({ kit, navigation }) {
             onRemove={() => removeItem(index)}
           />
         ))}
-        {fields.length === 0 && <Text color="textSecondary">{t("kits.itemsHint")}</Text>}
         {Boolean(itemsMessage) && <Banner tone="danger" message={itemsMessage} />}
-        {fields.length < MAX_KIT_ITEMS ? (
-          <Button label={t("priceList.addItem")} icon="add" variant="secondary" onPress={addItem} />
-        ) : (
-          <Banner message={t("kits.full", { max: MAX_KIT_ITEMS })} />
-        )}
+        <ItemListFooter itemCount={fields.length} onAddItem={addItem} />
       </Section>
     </Screen>
   );
