@@ -11,6 +11,7 @@ export function createFakeDevice(locale) {
     calledPhones: [],
     openSettingsCount: 0,
     isSplashHidden: false,
+    screenReaderTarget: null,
     getLocale: () => (typeof locale === "string" ? parseLanguageTag(locale) : locale),
     getAppVersion: () => "1.0.0",
     async openSettings() {
@@ -18,6 +19,9 @@ export function createFakeDevice(locale) {
     },
     async callPhone(text) {
       device.calledPhones.push(text);
+    },
+    focusScreenReader(view) {
+      device.screenReaderTarget = view;
     },
     async hideSplash() {
       device.isSplashHidden = true;

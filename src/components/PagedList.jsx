@@ -5,6 +5,7 @@ import { spacing } from "../theme/tokens";
 import { CardCell } from "./Card";
 import { EmptyState } from "./EmptyState";
 import { CONTENT_PADDING } from "./KeyboardLayout";
+import { KeyboardSpacer } from "./KeyboardSpacer";
 import { QueryState } from "./QueryState";
 
 // FlashList anchors on the first visible row by default, which would hide rows that a search or a save adds above it.
@@ -27,7 +28,7 @@ export function NoResults({ searchText, action }) {
  * Draws the rows of a `usePagedQuery` result, or any `{ rows }`, as cards, with its loading and error states.
  * Consecutive rows with the same `getGroupKey(row)` share a card, under `renderGroupHeader(row)`.
  */
-export function PagedList({ query, renderRow, getGroupKey, renderGroupHeader, getRowKey, header, footer, emptyState }) {
+export function PagedList({ query, renderRow, getGroupKey, renderGroupHeader, getRowKey, header, emptyState }) {
   const { rows } = query;
 
   function isGroupBoundary(row, neighbour) {
@@ -53,7 +54,7 @@ export function PagedList({ query, renderRow, getGroupKey, renderGroupHeader, ge
       renderItem={renderItem}
       keyExtractor={getRowKey ?? ((row) => row.id)}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
-      ListFooterComponent={footer}
+      ListFooterComponent={KeyboardSpacer}
       ListEmptyComponent={query.isLoading || query.error ? <QueryState query={query} /> : emptyState}
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}

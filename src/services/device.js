@@ -1,7 +1,7 @@
 import Constants from "expo-constants";
 import { getLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
-import { Linking } from "react-native";
+import { AccessibilityInfo, Linking } from "react-native";
 
 // The splash screen stays until the fonts and the database are ready.
 SplashScreen.preventAutoHideAsync();
@@ -16,5 +16,6 @@ export const device = {
   getAppVersion: () => Constants.expoConfig.version,
   openSettings: () => Linking.openSettings(),
   callPhone: (text) => Linking.openURL(`tel:${text.replace(/[^\d+]/g, "")}`),
+  focusScreenReader: (view) => AccessibilityInfo.sendAccessibilityEvent(view, "focus"),
   hideSplash: () => SplashScreen.hideAsync(),
 };

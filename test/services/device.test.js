@@ -1,5 +1,5 @@
 import * as SplashScreen from "expo-splash-screen";
-import { Linking } from "react-native";
+import { AccessibilityInfo, Linking } from "react-native";
 import { device } from "../../src/services/device";
 
 jest.mock("expo-splash-screen", () => ({ preventAutoHideAsync: jest.fn() }));
@@ -22,6 +22,12 @@ test("getLocale returns the first preferred locale", () => {
 test("callPhone dials without the number's formatting", async () => {
   await device.callPhone("+90 (555) 000-00 00");
   expect(Linking.openURL).toHaveBeenCalledWith("tel:+905550000000");
+});
+
+test("focusScreenReader sends the view a focus event", () => {
+  const view = {};
+  device.focusScreenReader(view);
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(view, "focus");
 });
 
 test("the splash screen is held from the start", () => {

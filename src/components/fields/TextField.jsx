@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { TextInput } from "react-native";
+import { useFormat } from "../../state/appContext";
 import { fonts, MAX_FONT_SCALE, spacing } from "../../theme/tokens";
 import { createStyleHook, useColors } from "../../theme/useTheme";
 import { Text } from "../Text";
@@ -34,6 +35,7 @@ export function TextField({
 }) {
   const styles = useStyles();
   const colors = useColors();
+  const { t } = useFormat();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus() {
@@ -51,6 +53,9 @@ export function TextField({
       {leading}
       <TextInput
         aria-label={label}
+        accessibilityHint={error || hint}
+        // iOS number pads have no return key. React Native adds a button for it, in English unless it has this label.
+        inputAccessoryViewButtonLabel={props.returnKeyType === "next" ? t("common.next") : t("common.done")}
         autoComplete="off"
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}

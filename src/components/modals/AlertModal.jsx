@@ -7,6 +7,7 @@ import { Button } from "../Button";
 import { IconTile } from "../IconTile";
 import { Text } from "../Text";
 import { Scrim } from "./Scrim";
+import { useScreenReaderFocus } from "./useScreenReaderFocus";
 
 const FADE_IN = FadeIn.duration(150);
 
@@ -14,6 +15,7 @@ const FADE_IN = FadeIn.duration(150);
 export function AlertModal({ icon, tone = "accent", title, message, buttons = [], children, onClose }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const titleRef = useScreenReaderFocus();
   return (
     <View style={[styles.layer, { paddingTop: insets.top + spacing.lg, paddingBottom: insets.bottom + spacing.lg }]}>
       <Scrim onDismiss={() => onClose()} />
@@ -28,7 +30,7 @@ export function AlertModal({ icon, tone = "accent", title, message, buttons = []
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <View style={styles.summary}>
             <IconTile icon={icon} tone={tone} size={60} isRound />
-            <Text variant="heading" role="heading" isCentered style={styles.title}>
+            <Text ref={titleRef} variant="heading" role="heading" isCentered style={styles.title}>
               {title}
             </Text>
             {Boolean(message) && (

@@ -7,6 +7,7 @@ import { Button } from "../Button";
 import { ProgressBar } from "../ProgressBar";
 import { Text } from "../Text";
 import { AlertModal } from "./AlertModal";
+import { useBackButton } from "./useBackButton";
 
 // A task that finishes sooner would only make the dialog flicker. The modal's layer blocks taps from the start.
 const VISIBILITY_DELAY_MS = 250;
@@ -31,6 +32,9 @@ function ProgressModal({ ProgressView = PercentProgress, progressStore, completi
   const percent = useStore(progressStore, (state) => state.percent);
   const [isVisible, setIsVisible] = useState(false);
   const [isCancelling, setIsCancelling] = useState(false);
+
+  // Until the dialog shows, the back button would leave the screen with the task still running.
+  useBackButton(ignoreDismissal);
 
   useEffect(() => {
     const timer = setTimeout(() => setIsVisible(true), VISIBILITY_DELAY_MS);

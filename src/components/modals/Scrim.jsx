@@ -1,9 +1,9 @@
-import { useEffect, useState } from "react";
-import { BackHandler, Platform, Pressable, StyleSheet } from "react-native";
+import { useState } from "react";
+import { Pressable, StyleSheet } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
-import useLatestCallback from "use-latest-callback";
 import { DOUBLE_TAP_MS } from "../../state/useAction";
 import { useColors } from "../../theme/useTheme";
+import { useBackButton } from "./useBackButton";
 
 const FADE_IN = FadeIn.duration(150);
 
@@ -12,16 +12,7 @@ export function Scrim({ onDismiss }) {
   const colors = useColors();
   const [openTime] = useState(() => performance.now());
 
-  const handleBackPress = useLatestCallback(() => {
-    onDismiss();
-    return true;
-  });
-
-  useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", handleBackPress);
-    return () => subscription.remove();
-  }, [handleBackPress]);
+  useBackButton(onDismiss);
 
   function dismissUnlessDoubleTap() {
     if (performance.now() - openTime > DOUBLE_TAP_MS) onDismiss();

@@ -10,6 +10,7 @@ import { KeyboardLayout } from "../KeyboardLayout";
 import { Text } from "../Text";
 import { Scrim } from "./Scrim";
 import { useConfirmDiscard } from "./useConfirm";
+import { useScreenReaderFocus } from "./useScreenReaderFocus";
 
 const SLIDE_IN = FadeInDown.duration(200);
 
@@ -46,6 +47,7 @@ export function Sheet({
   const { t } = useFormat();
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
+  const titleRef = useScreenReaderFocus();
   const paddedFooter = footer && <View style={styles.footer}>{footer}</View>;
 
   async function dismiss() {
@@ -70,7 +72,7 @@ export function Sheet({
       >
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            <Text ref={titleRef} variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
               {title}
             </Text>
             {Boolean(subtitle) && (

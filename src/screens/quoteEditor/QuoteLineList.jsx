@@ -1,8 +1,8 @@
 import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
-import { useKeyboardState } from "react-native-keyboard-controller";
 import { CONTENT_PADDING } from "../../components/KeyboardLayout";
+import { KeyboardSpacer } from "../../components/KeyboardSpacer";
 import { useApp } from "../../state/appContext";
 import { showErrorToast } from "../../state/toasts";
 import { spacing } from "../../theme/tokens";
@@ -25,12 +25,6 @@ function ListHeader() {
       <CustomerCard />
     </View>
   );
-}
-
-/** Lets the last line scroll above the keyboard while its price is typed in place. */
-function KeyboardSpacer() {
-  const height = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  return <View style={{ height }} />;
 }
 
 function ListFooter() {

@@ -28,6 +28,5 @@ export function useIsDraft() {
 export function useScrollToLine() {
   const store = useQuoteStore();
   const listRef = useContext(ListRefContext);
-  return (lineId) =>
-    listRef.current?.scrollToIndex({ index: store.getState().lineIds.indexOf(lineId), viewPosition: 0.1 });
+  return (lineId) => listRef.current?.scrollToIndex({ index: store.getState().lineIds.indexOf(lineId) });
 }
