@@ -15,7 +15,10 @@ execFileSync(
   { cwd: previewRoot, stdio: "inherit", env },
 );
 
-createServer((request, response) => serveFiles(request, response, { public: outputDirectory, etag: true })).listen(
-  Number(process.env.PORT),
-  "127.0.0.1",
-);
+function handleRequest(request, response) {
+  // The export has no icon, and Chromium logs a 404 as a console error.
+  if (request.url === "/favicon.ico") response.writeHead(204).end();
+  else serveFiles(request, response, { public: outputDirectory, etag: true });
+}
+
+createServer(handleRequest).listen(Number(process.env.PORT), "127.0.0.1");
