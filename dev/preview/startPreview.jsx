@@ -8,10 +8,12 @@ import { emulateFontScale } from "./fontScale";
 import { readPreviewOptions } from "./previewOptions";
 import { showShareCard } from "./shareCard";
 
-// A phone draws neither scroll bars nor focus rings, and does not select text on a drag.
+// A phone draws neither scroll bars nor focus rings, and does not select text on a drag. Its multiline
+// fields grow with their text.
 const PHONE_STYLES = `
   * { scrollbar-width: none; }
   input:focus, textarea:focus { outline: none; }
+  textarea { field-sizing: content; }
   #root { user-select: none; }
 `;
 

@@ -6,10 +6,12 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+const BORDER_WIDTH = 1;
+
 function getAppearance(variant, colors) {
   return {
     primary: { fill: colors.accentFill, color: "onFill" },
-    secondary: { fill: colors.tones.accent.fill, color: "accent" },
+    secondary: { fill: colors.tones.accent.fill, color: "accent", borderColor: colors.accentBorder },
     plain: { fill: "transparent", color: "accent" },
     danger: { fill: colors.dangerFill, color: "onFill" },
     dangerPlain: { fill: "transparent", color: "danger" },
@@ -20,18 +22,18 @@ function getAppearance(variant, colors) {
 /** `variant` is "primary", "secondary", "plain", "danger" or "dangerPlain". `onPress` gets no event. */
 export function Button({ label, icon, variant = "primary", isSmall, isDisabled, isBusy, onPress, style, ...props }) {
   const colors = useColors();
-  const { fill, color } = getAppearance(isDisabled ? "disabled" : variant, colors);
+  const { fill, color, borderColor = "transparent" } = getAppearance(isDisabled ? "disabled" : variant, colors);
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       isDisabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.button, isSmall && styles.small, { backgroundColor: fill }, style]}
+      style={[styles.button, isSmall && styles.small, { backgroundColor: fill, borderColor }, style]}
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
+      {!isBusy && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} isInline />}
       <Text variant={isSmall ? "label" : "button"} color={color} isCentered style={styles.label}>
         {label}
       </Text>
@@ -39,10 +41,10 @@ export function Button({ label, icon, variant = "primary", isSmall, isDisabled, 
   );
 }
 
-/** Lays out buttons side by side, or one below the other when the text is large. Give each `style={BUTTON_GROW}`. */
+/** Lays out buttons side by side. With large text, those that do not fit wrap. Give each `style={BUTTON_GROW}`. */
 export function ButtonRow({ children, style }) {
   const { isStacked } = useLayout();
-  return <View style={[styles.row, isStacked && styles.stack, style]}>{children}</View>;
+  return <View style={[styles.row, isStacked && styles.wrapping, style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -53,14 +55,15 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.sm,
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.md - BORDER_WIDTH,
+    paddingVertical: spacing.xs - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
     borderRadius: radii.button,
   },
   small: { minHeight: sizes.touchTarget, gap: 6, borderRadius: radii.field },
   label: { flexShrink: 1 },
   row: { flexDirection: "row", gap: spacing.sm },
-  stack: { flexDirection: "column" },
+  wrapping: { flexWrap: "wrap" },
   grow: { flexGrow: 1, flexShrink: 1 },
 });
 

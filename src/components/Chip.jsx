@@ -8,7 +8,7 @@ export function Chip({ label, tone = "neutral", icon, style }) {
   const { tones } = useColors();
   return (
     <View style={[styles.chip, { backgroundColor: tones[tone].fill }, style]}>
-      {icon && <Icon name={icon} size={12} tone={tone} />}
+      {icon && <Icon name={icon} size={12} tone={tone} isInline />}
       <Text variant="chip" tone={tone} style={styles.label}>
         {label}
       </Text>

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 import { spacing } from "../theme/tokens";
+import { useLayout } from "../theme/useLayout";
 import { createStyleHook } from "../theme/useTheme";
 import { Card } from "./Card";
 import { Icon } from "./Icon";
@@ -9,6 +10,7 @@ import { Text } from "./Text";
 /** An icon tile, a title and a subtitle. With `isSelected` it is a radio button; `isVertical` centres it as a tile. */
 export function OptionCard({ icon, tone, title, subtitle, isSelected, isVertical, onPress, style }) {
   const styles = useStyles();
+  const { isTextOnly } = useLayout();
   const radioProps = isSelected === undefined ? {} : { role: "radio", "aria-checked": isSelected };
   return (
     <Card
@@ -17,7 +19,8 @@ export function OptionCard({ icon, tone, title, subtitle, isSelected, isVertical
       style={[isVertical ? styles.vertical : styles.horizontal, isSelected && styles.selected, style]}
       {...radioProps}
     >
-      <IconTile icon={icon} tone={tone} />
+      {/* A title alone is short enough to leave room for the icon. */}
+      {(!isTextOnly || !subtitle) && <IconTile icon={icon} tone={tone} />}
       <View style={!isVertical && styles.text}>
         <Text variant={isVertical ? "label" : "row"} isCentered={isVertical}>
           {title}

@@ -4,7 +4,7 @@ import { useFormat } from "../state/appContext";
 import { spacing } from "../theme/tokens";
 import { CardCell } from "./Card";
 import { EmptyState } from "./EmptyState";
-import { CONTENT_PADDING } from "./KeyboardLayout";
+import { useScrollStyles } from "./KeyboardLayout";
 import { KeyboardSpacer } from "./KeyboardSpacer";
 import { QueryState } from "./QueryState";
 
@@ -30,6 +30,7 @@ export function NoResults({ searchText, action }) {
  */
 export function PagedList({ query, renderRow, getGroupKey, renderGroupHeader, getRowKey, header, emptyState }) {
   const { rows } = query;
+  const scrollStyles = useScrollStyles();
 
   function isGroupBoundary(row, neighbour) {
     return neighbour === undefined || getGroupKey?.(row) !== getGroupKey?.(neighbour);
@@ -61,7 +62,7 @@ export function PagedList({ query, renderRow, getGroupKey, renderGroupHeader, ge
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={CONTENT_PADDING}
+      {...scrollStyles}
     />
   );
 }

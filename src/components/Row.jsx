@@ -5,8 +5,12 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
+// The `leading` of such a row may show whether it is chosen, so it stays at every text size.
+const CHOICE_ROLES = ["radio", "checkbox"];
+
 /**
  * A list row: `leading`, a title over a subtitle and `children`, then `trailing`, which is never truncated.
+ * `trailing` moves below the text when that is large, or with `shouldStack`. `accessory`, a mark or a switch, does not.
  * `action` is a separate control at the end, such as an IconButton. Other props go to the row's own button.
  */
 export function Row({
@@ -15,23 +19,28 @@ export function Row({
   subtitle,
   leading,
   trailing,
+  accessory,
   action,
   hasChevron,
+  shouldStack,
   onPress,
   children,
   ...props
 }) {
-  const { isStacked } = useLayout();
+  const layout = useLayout();
+  const isStacked = layout.isStacked || shouldStack;
+  const hasLeading = !layout.isTextOnly || CHOICE_ROLES.includes(props.role);
+  const maxLineCount = layout.isStacked ? 6 : 3;
   const content = (
     <>
-      {leading}
+      {hasLeading && leading}
       <View style={[styles.body, isStacked && styles.stackedBody]}>
         <View style={isStacked ? styles.stackedText : styles.text}>
-          <Text variant="row" color={titleColor} numberOfLines={3}>
+          <Text variant="row" color={titleColor} numberOfLines={maxLineCount}>
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="secondary" numberOfLines={3}>
+            <Text variant="secondary" numberOfLines={maxLineCount}>
               {subtitle}
             </Text>
           )}
@@ -39,6 +48,7 @@ export function Row({
         </View>
         {Boolean(trailing) && <View style={isStacked ? styles.stackedTrailing : styles.trailing}>{trailing}</View>}
       </View>
+      {accessory}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
@@ -77,5 +87,12 @@ const styles = StyleSheet.create({
   text: { flex: 1, gap: 2 },
   stackedText: { gap: 2 },
   trailing: { alignItems: "flex-end", gap: spacing.xs },
-  stackedTrailing: { alignItems: "flex-start", gap: spacing.xs },
+  stackedTrailing: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    rowGap: spacing.xs,
+    columnGap: spacing.md,
+  },
 });

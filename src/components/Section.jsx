@@ -21,10 +21,15 @@ export function SectionHeader({ title, action }) {
   );
 }
 
-export function Section({ title, action, children }) {
+export function Section({ title, description, action, children }) {
   return (
     <View>
       <SectionHeader title={title} action={action} />
+      {Boolean(description) && (
+        <Text variant="secondary" style={styles.description}>
+          {description}
+        </Text>
+      )}
       <View style={styles.content}>{children}</View>
     </View>
   );
@@ -40,12 +45,13 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: spacing.md,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: spacing.xs },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     justifyContent: "center",
     alignItems: "flex-end",
   },
+  description: { marginTop: -spacing.xs, marginBottom: spacing.md },
   content: { gap: spacing.md },
 });

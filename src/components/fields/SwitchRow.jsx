@@ -14,7 +14,7 @@ export function SwitchRow({ title, subtitle, leading, value, onChange }) {
       subtitle={subtitle}
       leading={leading}
       onPress={() => onChange(!value)}
-      trailing={
+      accessory={
         <View aria-hidden style={{ pointerEvents: "none" }}>
           <Switch
             value={value}

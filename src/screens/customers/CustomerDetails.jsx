@@ -7,11 +7,13 @@ import { Text } from "../../components/Text";
 import { useApp } from "../../state/appContext";
 import { useAction } from "../../state/useAction";
 import { spacing } from "../../theme/tokens";
+import { useLayout } from "../../theme/useLayout";
 import { DetailLine } from "./DetailLine";
 
 export function CustomerDetails({ customer, onEdit }) {
   const app = useApp();
   const { t } = app.format;
+  const { isTextOnly } = useLayout();
   const [call] = useAction(() => callCustomer(app, customer));
   const [openChat] = useAction(() => openCustomerChat(app, customer));
   const buttonProps = { variant: "secondary", isSmall: true, style: BUTTON_GROW };
@@ -19,7 +21,7 @@ export function CustomerDetails({ customer, onEdit }) {
   return (
     <Card>
       <View style={styles.identity}>
-        <Avatar name={customer.name} size={56} />
+        {!isTextOnly && <Avatar name={customer.name} size={56} />}
         <View style={styles.names}>
           <Text variant="heading">{customer.name}</Text>
           <Text color="textSecondary" isFigure selectable>

@@ -2,13 +2,15 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { sizes, spacing } from "../../theme/tokens";
+import { useLayout } from "../../theme/useLayout";
 
 /** A line's title and amount above its `children`. A long amount wraps below the title. Read-only without `onPress`. */
 export function LineButton({ title, amount, color, amountColor = color, onPress, children }) {
+  const { isStacked } = useLayout();
   const content = (
     <>
-      <View style={styles.heading}>
-        <Text variant="row" color={color} numberOfLines={onPress ? 4 : undefined} style={styles.title}>
+      <View style={!isStacked && styles.heading}>
+        <Text variant="row" color={color} numberOfLines={onPress ? 4 : undefined} style={!isStacked && styles.title}>
           {title}
         </Text>
         <Text variant="row" color={amountColor} isFigure style={styles.amount}>

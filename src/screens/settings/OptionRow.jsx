@@ -9,7 +9,7 @@ export function OptionRow({ title, leading, isSelected, onPress, ...props }) {
       title={title}
       titleColor={isSelected ? "accent" : "text"}
       leading={leading}
-      trailing={isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
+      accessory={isSelected && <Icon name="checkmark-circle" size={22} color="accent" />}
       onPress={onPress}
       {...props}
     />

@@ -81,7 +81,7 @@ export function SetupScreen() {
 
   const footer = (
     <BottomBar>
-      <Text variant="secondary" isCentered aria-live="polite">
+      <Text variant="secondary" isCentered aria-live="polite" maxFontSizeMultiplier={1.4}>
         {describeChoices(tradeCode, currency, t)}
       </Text>
       <Button label={t("common.save")} isDisabled={!tradeCode || !currency} isBusy={isSaving} onPress={save} />
@@ -92,8 +92,7 @@ export function SetupScreen() {
     <Screen footer={footer} scrollRef={scrollRef}>
       <WelcomeCard />
       <RestoreButton variant="plain" isSmall />
-      <Section title={t("setup.tradeTitle")}>
-        <Text variant="secondary">{t("setup.tradeHint")}</Text>
+      <Section title={t("setup.tradeTitle")} description={t("setup.tradeHint")}>
         <TradeOptions value={tradeCode} onChange={selectTrade} />
       </Section>
       <View onLayout={(event) => (currencyOffset.current = event.nativeEvent.layout.y)}>
@@ -116,8 +115,7 @@ export function SetupScreen() {
           </Card>
         </Section>
       </View>
-      <Section title={t("setup.companyTitle")}>
-        <Text variant="secondary">{t("setup.companyHint")}</Text>
+      <Section title={t("setup.companyTitle")} description={t("setup.companyHint")}>
         <Card>
           <CompanyFields form={form} />
         </Card>

@@ -52,7 +52,7 @@ export function WelcomeCard() {
         </Text>
         <Text color="onFill">{t("setup.tagline")}</Text>
         <View style={styles.privacy}>
-          <Icon name="lock-closed" size={14} color="onFill" />
+          <Icon name="lock-closed" size={14} color="onFill" isInline />
           <Text variant="secondary" color="onFill" style={styles.privacyText}>
             {t("setup.privacy")}
           </Text>
