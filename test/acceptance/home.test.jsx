@@ -22,7 +22,7 @@ describe("Home", () => {
     await renderApp(app);
 
     expect(screen.getByText("No quotes yet")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: "Create your first quote" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "New quote" })).toBeOnTheScreen();
   });
 
   test("a recent quote shows its customer, number, total and status", async () => {

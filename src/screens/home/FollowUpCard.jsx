@@ -23,7 +23,7 @@ export function FollowUpCard({ quote }) {
       >
         <Text variant="secondary">{t("followUp.validUntil", { date: formatShortDate(quote.validUntil) })}</Text>
         <View style={styles.action}>
-          <Icon name="logo-whatsapp" size={18} tone="warning" />
+          <Icon name="logo-whatsapp" size={18} tone="warning" isInline />
           <Text variant="label" tone="warning">
             {t("followUp.action")}
           </Text>

@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { BottomBar } from "../../components/BottomBar";
-import { Button } from "../../components/Button";
 import { CardList } from "../../components/Card";
 import { QueryState } from "../../components/QueryState";
 import { QuoteRow } from "../../components/QuoteRow";
@@ -12,8 +10,8 @@ import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { useToday } from "../../state/useToday";
 import { BackupReminder } from "../backup/BackupReminder";
 import { PriceReminder } from "../priceList/PriceReminder";
+import { NewQuoteBar } from "../quotes/NewQuoteBar";
 import { NoQuotes } from "../quotes/NoQuotes";
-import { useNewQuote } from "../quotes/useNewQuote";
 import { FollowUpCard } from "./FollowUpCard";
 import { HomeHeader } from "./HomeHeader";
 import { CountTiles, HubTiles } from "./HomeTiles";
@@ -63,16 +61,9 @@ function QuoteSections({ counts, expiredQuotes, recentQuotes }) {
 }
 
 export function HomeScreen() {
-  const { t } = useFormat();
   const overview = useDatabaseQuery(loadOverview, useToday());
-  const openNewQuote = useNewQuote();
-  const footer = (
-    <BottomBar>
-      <Button icon="add" label={t("quotes.new")} onPress={openNewQuote} />
-    </BottomBar>
-  );
   return (
-    <Screen header={<HomeHeader />} footer={footer}>
+    <Screen header={<HomeHeader />} footer={<NewQuoteBar />}>
       <CountTiles counts={overview.data?.counts} />
       <HubTiles />
       <PriceReminder />

@@ -23,6 +23,7 @@ export function CountTiles({ counts }) {
   const { t, formatDecimal } = useFormat();
   const navigation = useNavigation();
   const { isNarrow, isStacked } = useLayout();
+  const labelVariant = isNarrow && !isStacked ? "chip" : "secondary";
   return (
     <View style={isStacked ? styles.column : styles.row}>
       {Object.entries(COUNT_TONES).map(([status, tone]) => {
@@ -33,12 +34,17 @@ export function CountTiles({ counts }) {
             key={status}
             aria-label={`${label}: ${count}`}
             onPress={() => navigation.navigate("Quotes", { status })}
-            style={[isStacked ? styles.stackedCount : styles.count, isNarrow && styles.narrowCount]}
+            style={isStacked ? styles.stackedCount : [styles.count, isNarrow && styles.narrowCount]}
           >
-            <Text variant={count.length > 4 ? "figure" : "title"} tone={counts?.[status] ? tone : undefined} isFigure>
+            <Text
+              variant={count.length > 4 ? "figure" : "title"}
+              tone={counts?.[status] ? tone : undefined}
+              isFigure
+              maxFontSizeMultiplier={1.3}
+            >
               {count}
             </Text>
-            <Text variant={isNarrow ? "chip" : "secondary"} color="textSecondary">
+            <Text variant={labelVariant} color="textSecondary">
               {label}
             </Text>
           </Card>
@@ -76,7 +82,12 @@ const styles = StyleSheet.create({
   column: { gap: spacing.sm },
   count: { flex: 1, gap: 0, paddingVertical: spacing.md, paddingRight: spacing.xs },
   narrowCount: { paddingLeft: 10, paddingRight: 0 },
-  stackedCount: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingVertical: spacing.sm },
+  stackedCount: {
+    flexDirection: "row-reverse",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingVertical: spacing.sm,
+  },
   equalHubTile: { flex: 1, paddingHorizontal: 0 },
   fittedHubTile: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

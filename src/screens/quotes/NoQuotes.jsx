@@ -1,16 +1,8 @@
 import { EmptyState } from "../../components/EmptyState";
 import { useFormat } from "../../state/appContext";
-import { useNewQuote } from "./useNewQuote";
 
+/** It has no button of its own, because NewQuoteBar is below it. */
 export function NoQuotes() {
   const { t } = useFormat();
-  const openNewQuote = useNewQuote();
-  return (
-    <EmptyState
-      icon="document-text-outline"
-      title={t("quotes.emptyTitle")}
-      message={t("quotes.emptyMessage")}
-      action={{ label: t("quotes.createFirst"), onPress: openNewQuote }}
-    />
-  );
+  return <EmptyState icon="document-text-outline" title={t("quotes.emptyTitle")} message={t("quotes.emptyMessage")} />;
 }

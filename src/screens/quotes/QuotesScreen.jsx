@@ -4,7 +4,6 @@ import { EmptyState } from "../../components/EmptyState";
 import { SearchField } from "../../components/fields/SearchField";
 import { FilterChips } from "../../components/FilterChips";
 import { Header } from "../../components/Header";
-import { IconButton } from "../../components/IconButton";
 import { NoResults, PagedList } from "../../components/PagedList";
 import { QuoteRow } from "../../components/QuoteRow";
 import { Screen } from "../../components/Screen";
@@ -13,8 +12,8 @@ import { useFormat } from "../../state/appContext";
 import { usePagedQuery } from "../../state/usePagedQuery";
 import { useToday } from "../../state/useToday";
 import { spacing } from "../../theme/tokens";
+import { NewQuoteBar } from "./NewQuoteBar";
 import { NoQuotes } from "./NoQuotes";
-import { useNewQuote } from "./useNewQuote";
 
 const FILTERS = ["all", "draft", "sent", "expired", "approved", "lost"];
 
@@ -39,20 +38,14 @@ export function QuotesScreen({ route }) {
   const { status: initialFilter = "all", shouldFocusSearch = false } = route.params ?? {};
   const [filter, setFilter] = useState(initialFilter);
   const [searchText, setSearchText] = useState("");
-  const openNewQuote = useNewQuote();
   const quotes = usePagedQuery(listQuotes, {
     status: filter === "all" ? undefined : filter,
     query: searchText,
     today: useToday(),
   });
 
-  const header = (
-    <Header title={t("quotes.all")}>
-      <IconButton icon="add" label={t("quotes.new")} color="accent" onPress={openNewQuote} />
-    </Header>
-  );
   return (
-    <Screen header={header} isScrollable={false}>
+    <Screen header={<Header title={t("quotes.all")} />} footer={<NewQuoteBar />} isScrollable={false}>
       <View style={styles.toolbar}>
         <SearchField label={t("quotes.searchLabel")} autoFocus={shouldFocusSearch} onSearch={setSearchText} />
         <FilterChips
