@@ -4,11 +4,12 @@ import { FONT_STYLE, PAGE_STYLES, PRINT_COLORS } from "./pageStyles";
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; font-src data:; style-src 'unsafe-inline'";
 const MAX_FOOTER_NAME_LENGTH = 50;
 
+// expo-print does not wait for fonts. Without `swap`, text whose font is still loading would print invisible.
 function buildFontFaces(fonts) {
   return fonts
     .map(
       ({ weight, base64 }) =>
-        `@font-face { font-family: Inter; font-weight: ${weight}; src: url(data:font/ttf;base64,${base64}); }`,
+        `@font-face { font-family: Inter; font-weight: ${weight}; font-display: swap; src: url(data:font/ttf;base64,${base64}); }`,
     )
     .join("\n");
 }

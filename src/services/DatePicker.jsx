@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect } from "react";
-import { Platform } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import useLatestCallback from "use-latest-callback";
 
 export const isDatePickerInline = Platform.OS === "ios";
@@ -13,6 +13,7 @@ function InlineDatePicker({ value, minimumDate, locale, onChange }) {
       value={value}
       minimumDate={minimumDate}
       locale={locale}
+      style={styles.calendar}
       onValueChange={(event, date) => onChange(date)}
     />
   );
@@ -37,6 +38,9 @@ function DialogDatePicker({ value, minimumDate, onChange, onDismiss }) {
 
   return null;
 }
+
+// The calendar has a fixed native width, which can exceed that of its parent.
+const styles = StyleSheet.create({ calendar: { alignSelf: "center" } });
 
 /** An inline calendar on iOS. On Android it opens the system dialog when it mounts, and renders nothing. */
 export const DatePicker = isDatePickerInline ? InlineDatePicker : DialogDatePicker;

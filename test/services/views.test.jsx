@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { render } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { WebView } from "react-native-webview";
 import { DatePicker } from "../../src/services/DatePicker";
 import { DocumentView } from "../../src/services/DocumentView";
@@ -32,6 +32,13 @@ test.each([
   ["tel:123", false],
 ])("a document may load %s: %s", (url, expected) => {
   expect(renderWebViewProps().onShouldStartLoadWithRequest({ url })).toBe(expected);
+});
+
+test.each(["onContentProcessDidTerminate", "onRenderProcessGone"])("%s replaces the dead view", (eventName) => {
+  const props = renderWebViewProps();
+  const deadView = screen.UNSAFE_getByType(WebView);
+  act(() => props[eventName]());
+  expect(screen.UNSAFE_getByType(WebView) === deadView).toBe(false);
 });
 
 testOnIos("the inline calendar reports the picked date", () => {
