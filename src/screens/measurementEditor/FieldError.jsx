@@ -4,7 +4,6 @@ import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { listFormFields } from "../../forms/measurementForm";
 import { useFormat } from "../../state/appContext";
-import { spacing } from "../../theme/tokens";
 import { useEditorState } from "./editorStore";
 import { describeFieldError, getFieldName } from "./fieldText";
 import { MAX_EDITOR_FONT_SCALE } from "./useEditorLayout";
@@ -17,7 +16,7 @@ function getMessage({ form, visibleErrors }, format) {
 }
 
 /** The error of the active field, or else of the first invalid one. */
-export function FieldError() {
+export function FieldError({ style }) {
   const format = useFormat();
   const message = useEditorState((state) => getMessage(state, format));
 
@@ -27,7 +26,7 @@ export function FieldError() {
 
   if (!message) return null;
   return (
-    <View style={styles.error}>
+    <View style={[styles.error, style]}>
       <Icon name="alert-circle" size={18} color="danger" />
       <Text
         role="alert"
@@ -43,6 +42,6 @@ export function FieldError() {
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: "row", gap: 6, paddingHorizontal: spacing.lg },
-  text: { flex: 1 },
+  error: { flexDirection: "row", gap: 6 },
+  text: { flexShrink: 1 },
 });

@@ -30,7 +30,7 @@ export function MeasurementEditor({ quoteId }) {
         {!isShort && <OptionChips />}
       </ScrollView>
       <View style={[styles.dock, insets.bottom < spacing.sm && styles.dockAboveEdge]}>
-        <FieldError />
+        {!isShort && <FieldError style={styles.error} />}
         <FieldTiles />
         <BottomBar style={isCompact && styles.compactBar}>
           <Keypad onSaveAndNext={actions.saveAndNext} />
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   dock: { gap: spacing.sm },
   dockAboveEdge: { paddingBottom: spacing.sm },
+  error: { paddingHorizontal: spacing.lg },
   compactBar: { gap: 6, padding: spacing.sm },
   buttons: { flexDirection: "row", gap: spacing.sm },
   save: { flexGrow: 1 },

@@ -6,6 +6,7 @@ import { getShapeUnits } from "../../domain/shapes";
 import { useFormat } from "../../state/appContext";
 import { spacing } from "../../theme/tokens";
 import { useEditorDispatch, useEditorState } from "./editorStore";
+import { FieldError } from "./FieldError";
 import { MAX_EDITOR_FONT_SCALE, useEditorLayout } from "./useEditorLayout";
 
 const UNITS_BY_BASIS = { area: "m2", run: "m", edge: "m" };
@@ -77,10 +78,13 @@ function UnitSwitch() {
   );
 }
 
+/** A short screen has no room for a line of error, so it shows the error instead of the undefined quantity. */
 export function QuantitySummary({ style }) {
+  const { isShort } = useEditorLayout();
+  const hasError = useEditorState(({ visibleErrors }) => Object.keys(visibleErrors).length > 0);
   return (
     <View style={[styles.summary, style]}>
-      <LiveQuantity />
+      {isShort && hasError ? <FieldError style={styles.error} /> : <LiveQuantity />}
       <UnitSwitch />
     </View>
   );
@@ -97,4 +101,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   quantity: { maxWidth: "100%" },
+  error: { maxWidth: 160 },
 });

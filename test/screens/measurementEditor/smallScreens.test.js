@@ -24,3 +24,10 @@ test("large text moves the L shape under More", async () => {
   await typeFields("300", "200", "60");
   expect(screen.getByText("2.640 m²")).toBeOnTheScreen();
 });
+
+test("a short screen shows an error instead of the quantity", async () => {
+  await openEditor({ width: 320, height: 568, fontScale: 1 });
+  await tap("Save");
+  expect(screen.getByText("Width is missing.")).toBeOnTheScreen();
+  expect(screen.queryByText("– m²")).toBeNull();
+});
