@@ -2,6 +2,7 @@ import { ImageFormat, Skia } from "@shopify/react-native-skia";
 import { importPhoto } from "../src/actions/photos";
 import { replacePhotoAnnotations } from "../src/db/photoAnnotations";
 import { createAnnotation } from "../src/domain/photoAnnotations";
+import { TEMP_DIRECTORY } from "../src/domain/storagePaths";
 
 const PIXELS_PER_UNIT = 4;
 
@@ -96,7 +97,7 @@ function drawSamplePhoto(name) {
 /** Adds the sample photo `name` to the job and returns its id. Each of `annotationFields` has at least a position. */
 export async function addSamplePhoto(app, jobId, name, annotationFields = []) {
   const { files } = app.services;
-  const path = `cache/temp/sample-${name}.jpg`;
+  const path = `${TEMP_DIRECTORY}/sample-${name}.jpg`;
   await files.writeBytes(path, drawSamplePhoto(name));
   const photoId = await importPhoto(app, files.getUri(path), jobId);
   await files.remove(path);

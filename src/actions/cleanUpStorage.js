@@ -1,3 +1,4 @@
+import { listMediaPaths } from "../db/dataDirectory";
 import { listReferencedFiles } from "../db/mediaFiles";
 import { DATA_DIRECTORY, TEMP_DIRECTORY } from "../domain/storagePaths";
 import { deleteUnreferencedFiles } from "./mediaFiles";
@@ -18,8 +19,7 @@ async function deleteStaleTemporaryFiles(services) {
 
 async function deleteOrphanMedia(app) {
   const referencedPaths = new Set(await listReferencedFiles(app.db));
-  for (const name of await app.services.files.listDirectory(`${DATA_DIRECTORY}/media`)) {
-    const filePath = `media/${name}`;
+  for (const filePath of await listMediaPaths(app.services.files, DATA_DIRECTORY)) {
     if (!referencedPaths.has(filePath) && (await isFileStale(app.services, `${DATA_DIRECTORY}/${filePath}`))) {
       await deleteUnreferencedFiles(app, [filePath]);
     }

@@ -1,4 +1,5 @@
 import { runOnDatabaseFile } from "../db/databaseFile";
+import { listMediaPaths } from "../db/dataDirectory";
 import { listReferencedFiles } from "../db/mediaFiles";
 import { toCalendarDate } from "../domain/calendarDate";
 import { getStoragePath, isMediaPath, TEMP_DIRECTORY } from "../domain/storagePaths";
@@ -69,7 +70,7 @@ export async function createRawBackup({ services, format }, directory, taskOptio
   const { files } = services;
   await deleteEarlierArchives(files);
   const databaseNames = (await files.listDirectory(directory)).filter(isDatabaseEntryName);
-  const mediaNames = (await files.listDirectory(`${directory}/media`)).map((name) => `media/${name}`);
+  const mediaNames = await listMediaPaths(files, directory);
   const content = {
     title: format.t("backup.fileNames.raw"),
     manifest: { createdAt: services.clock.getNow().getTime(), missingFiles: null },

@@ -4,23 +4,24 @@ import { yieldToEventLoop } from "../domain/chunkedWork";
 const TIME_SLICE_MS = 30;
 
 /**
- * Tracks a long task in bytes. `advance` reports each new whole percentage to `onProgress`, yields to the event loop
- * once per time slice, and throws once `signal` is aborted.
+ * Tracks a long task in units of work, such as bytes or photos.
+ * `advance` reports each new whole percentage to `onProgress`, yields to the event loop once per time slice, and
+ * throws once `signal` is aborted.
  */
 export function createProgressTracker({ signal, onProgress } = {}) {
-  let totalBytes = 0;
-  let completedBytes = 0;
+  let totalUnits = 0;
+  let completedUnits = 0;
   let reportedPercent = 0;
   let sliceStart = performance.now();
 
   return {
-    setTotal(byteCount) {
-      totalBytes = byteCount;
+    setTotal(unitCount) {
+      totalUnits = unitCount;
     },
 
-    async advance(byteCount) {
-      completedBytes += byteCount;
-      const percent = totalBytes > 0 ? Math.min(100, Math.floor((completedBytes * 100) / totalBytes)) : 0;
+    async advance(unitCount) {
+      completedUnits += unitCount;
+      const percent = totalUnits > 0 ? Math.min(100, Math.floor((completedUnits * 100) / totalUnits)) : 0;
       if (percent > reportedPercent) {
         reportedPercent = percent;
         onProgress?.(percent);
@@ -29,7 +30,7 @@ export function createProgressTracker({ signal, onProgress } = {}) {
         await yieldToEventLoop();
         sliceStart = performance.now();
       }
-      if (signal?.aborted) throw new Error(`Task aborted after ${completedBytes} of ${totalBytes} bytes`);
+      if (signal?.aborted) throw new Error(`Task aborted after ${completedUnits} of ${totalUnits} units`);
     },
   };
 }

@@ -18,6 +18,11 @@ export async function createPrivateDirectory(files, directory) {
   }
 }
 
+/** Returns the `filePath` of every file in the media directory of `dataDirectory`, whether or not a row refers to it. */
+export async function listMediaPaths(files, dataDirectory) {
+  return (await files.listDirectory(`${dataDirectory}/media`)).map((name) => `media/${name}`);
+}
+
 /** Moves the previous data back if a restore was interrupted between its two renames. */
 export async function recoverDataDirectory(files) {
   if (await files.exists(DATA_DIRECTORY)) return;

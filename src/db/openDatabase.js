@@ -1,13 +1,13 @@
 import { DATA_DIRECTORY, DATABASE_PATH } from "../domain/storagePaths";
 import { openDatabaseFile } from "./databaseFile";
-import { cleanUpAfterRestore, createPrivateDirectory, recoverDataDirectory } from "./dataDirectory";
+import { cleanUpAfterRestore, createPrivateDirectory, listMediaPaths, recoverDataDirectory } from "./dataDirectory";
 import { getSchemaVersion, migrateDatabase } from "./migrateDatabase";
 import { getSettings } from "./settings";
 
-// Starting afresh would hide the loss of the database, and cleanup would then delete its photos as orphans.
+// Creating a new schema would hide the loss of the database, and cleanup would then delete its photos as orphans.
 async function assertDatabaseNotLost(db, files) {
   if ((await getSchemaVersion(db)) > 0) return;
-  const mediaFileCount = (await files.listDirectory(`${DATA_DIRECTORY}/media`)).length;
+  const mediaFileCount = (await listMediaPaths(files, DATA_DIRECTORY)).length;
   if (mediaFileCount > 0) throw new Error(`${DATABASE_PATH} is empty beside ${mediaFileCount} media files`);
 }
 

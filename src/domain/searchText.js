@@ -31,6 +31,12 @@ export function getSearchTerms(query) {
   return query.split(/\s+/).map(compactText).filter(Boolean);
 }
 
+/** Returns the `rows` whose `getSearchKey(row)` contains every term of `query`, for a list that is held in memory. */
+export function filterBySearch(rows, query, getSearchKey) {
+  const terms = getSearchTerms(query);
+  return rows.filter((row) => terms.every((term) => getSearchKey(row).includes(term)));
+}
+
 /** Builds a stored sort column, in which numbers compare by value: `8 mm` sorts before `10 mm`. */
 export function buildSortKey(name) {
   return normalizeSearchText(name).replace(/\d+/g, (digits) => digits.padStart(6, "0"));

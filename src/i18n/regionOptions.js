@@ -1,6 +1,6 @@
 import countries from "../data/countries.json";
 import currencies from "../data/currencies.json";
-import { buildSearchKey, getSearchTerms } from "../domain/searchText";
+import { buildSearchKey, filterBySearch } from "../domain/searchText";
 
 function listOptions(namesByCode, language, firstCodes) {
   const { compare } = new Intl.Collator(language);
@@ -24,8 +24,7 @@ export function listCountryOptions(language, firstCodes) {
 
 /** Matches the code and the name in every language. */
 export function filterOptions(options, query) {
-  const terms = getSearchTerms(query);
-  return options.filter(({ searchKey }) => terms.every((term) => searchKey.includes(term)));
+  return filterBySearch(options, query, (option) => option.searchKey);
 }
 
 /** Returns text such as "TRY · Turkish Lira". */

@@ -1,8 +1,7 @@
 import { CardList } from "../../components/Card";
-import { Icon } from "../../components/Icon";
 import { IconTile } from "../../components/IconTile";
 import { Sheet } from "../../components/modals/Sheet";
-import { Row } from "../../components/Row";
+import { OptionRow } from "../../components/OptionRow";
 import { getShapeName } from "../../i18n/measurementText";
 import { useFormat } from "../../state/appContext";
 import { ShapeIcon } from "./ShapeIcon";
@@ -14,10 +13,8 @@ export function ShapePickerModal({ shapes, selectedShape, onClose }) {
     <Sheet title={format.t("measurementEditor.moreShapes")} onClose={onClose}>
       <CardList>
         {shapes.map((shape) => (
-          <Row
+          <OptionRow
             key={shape}
-            role="radio"
-            aria-checked={shape === selectedShape}
             aria-label={getShapeName(shape, format)}
             title={getShapeName(shape, format)}
             subtitle={format.t(`measurementEditor.shapeHints.${shape}`)}
@@ -26,7 +23,7 @@ export function ShapePickerModal({ shapes, selectedShape, onClose }) {
                 <ShapeIcon shape={shape} />
               </IconTile>
             }
-            trailing={shape === selectedShape && <Icon name="checkmark-circle" size={22} color="accent" />}
+            isSelected={shape === selectedShape}
             onPress={() => onClose(shape)}
           />
         ))}

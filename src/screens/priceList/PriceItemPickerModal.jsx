@@ -8,18 +8,13 @@ import { NoResults, PagedList } from "../../components/PagedList";
 import { SectionHeader } from "../../components/Section";
 import { listKits } from "../../db/kits";
 import { listPickerItems } from "../../db/priceItemLists";
-import { buildSearchKey, getSearchTerms } from "../../domain/searchText";
+import { buildSearchKey, filterBySearch } from "../../domain/searchText";
 import { useFormat } from "../../state/appContext";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { usePagedQuery } from "../../state/usePagedQuery";
 import { KitStrip } from "./KitStrip";
 import { NewPriceItemModal } from "./NewPriceItemModal";
 import { PriceItemRow } from "./PriceItemRow";
-
-function filterKits(kits, searchText) {
-  const terms = getSearchTerms(searchText);
-  return kits.filter(({ name }) => terms.every((term) => buildSearchKey(name).includes(term)));
-}
 
 /**
  * Closes with `{ priceItem }`, `{ kit }`, or `{ freeText }`, which is the search text and may be empty.
@@ -31,7 +26,7 @@ export function PriceItemPickerModal({ currency, preferredUnits = [], shouldOffe
   const [searchText, setSearchText] = useState("");
   const itemQuery = usePagedQuery(listPickerItems, { currency, preferredUnits, query: searchText });
   const kitQuery = useDatabaseQuery((db) => (shouldOfferKits ? listKits(db) : []));
-  const kits = filterKits(kitQuery.data ?? [], searchText);
+  const kits = filterBySearch(kitQuery.data ?? [], searchText, (kit) => buildSearchKey(kit.name));
 
   async function createItem() {
     const initialFields = { name: searchText.trim(), ...(preferredUnits.length > 0 && { unit: preferredUnits[0] }) };

@@ -1,8 +1,8 @@
 import { CardList } from "../../components/Card";
 import { Sheet } from "../../components/modals/Sheet";
+import { OptionRow } from "../../components/OptionRow";
 import { LANGUAGES } from "../../i18n/locale";
 import { useFormat } from "../../state/appContext";
-import { OptionRow } from "./OptionRow";
 
 export function getLanguageName(language, t) {
   return language === null ? t("settings.phoneLanguage") : t(`languageNames.${language}`);

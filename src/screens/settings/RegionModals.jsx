@@ -3,10 +3,10 @@ import { StyleSheet } from "react-native";
 import { Chip } from "../../components/Chip";
 import { SearchField } from "../../components/fields/SearchField";
 import { Sheet } from "../../components/modals/Sheet";
+import { OptionRow } from "../../components/OptionRow";
 import { NoResults, PagedList } from "../../components/PagedList";
 import { filterOptions, listCountryOptions, listCurrencyOptions } from "../../i18n/regionOptions";
 import { useApp, useFormat } from "../../state/appContext";
-import { OptionRow } from "./OptionRow";
 
 const COMMON_CURRENCIES = ["TRY", "GBP", "EUR", "USD"];
 

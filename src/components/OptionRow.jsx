@@ -1,6 +1,7 @@
-import { Icon } from "../../components/Icon";
-import { Row } from "../../components/Row";
+import { Icon } from "./Icon";
+import { Row } from "./Row";
 
+/** A Row that is a radio button, with a check mark while `isSelected`. */
 export function OptionRow({ title, leading, isSelected, onPress, ...props }) {
   return (
     <Row
