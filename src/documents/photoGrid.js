@@ -1,20 +1,15 @@
+import { getSceneSize, SCENE_BOX } from "../domain/annotationGeometry";
 import { createRawMarkup, html } from "./markup";
 
 const PHOTOS_PER_ROW = 2;
-// The row's width over its height; a single or portrait row is narrowed so that it stays about a third of a page high.
-const MIN_ROW_ASPECT_RATIO = 2;
 
-function getAspectRatio({ width, height }) {
-  return width / height;
+/** Annotations are sized in scene units, so printing every scene at one scale gives their text one legible size. */
+function renderPhoto(photo) {
+  const widthPct = (100 * getSceneSize(photo).width) / (SCENE_BOX.width * PHOTOS_PER_ROW);
+  return html`<div style="width: ${widthPct.toFixed(1)}%"><img alt="" src="${createRawMarkup(photo.uri)}" /></div>`;
 }
 
-/** Widths in proportion to the aspect ratios give the photos of a row one height, with nothing cropped. */
 function renderPhotoRow(photos) {
-  const rowAspectRatio = photos.reduce((sum, photo) => sum + getAspectRatio(photo), 0);
-  const renderPhoto = (photo) => {
-    const widthPct = (100 * getAspectRatio(photo)) / Math.max(rowAspectRatio, MIN_ROW_ASPECT_RATIO);
-    return html`<div style="width: ${widthPct.toFixed(1)}%"><img alt="" src="${createRawMarkup(photo.uri)}" /></div>`;
-  };
   return html`<div class="photo-row">${photos.map(renderPhoto)}</div>`;
 }
 

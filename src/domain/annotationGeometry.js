@@ -4,7 +4,7 @@
 //
 // A worklet captures the functions that it calls when it is defined, so each is declared before its callers.
 
-const SCENE_BOX = { width: 390, height: 520 };
+export const SCENE_BOX = { width: 390, height: 520 };
 export const SCENE_MARGIN = 4;
 const END_POINT_CLEARANCE = 10;
 
