@@ -3,6 +3,7 @@ import { buildPriceItemRow, updatePriceItems } from "../db/priceItems";
 import { insertRows } from "../db/rows";
 import { forEachChunk, scaleProgress } from "../domain/chunkedWork";
 import { planPriceImport } from "../domain/priceImportPlan";
+import { TEMP_DIRECTORY } from "../domain/storagePaths";
 import { assertFileSize } from "../formats/priceList/limits";
 import { readSheetItems } from "../formats/priceList/sheetItems";
 import { readPriceSheets } from "../formats/priceListFile";
@@ -15,7 +16,7 @@ export async function pickPriceFile({ db, services: { files } }) {
   const pickedFile = await files.pickFile({ mimeTypes: MIME_TYPES });
   if (!pickedFile) return null;
   assertFileSize(pickedFile.size);
-  const path = `cache/temp/${db.createId()}`;
+  const path = `${TEMP_DIRECTORY}/${db.createId()}`;
   try {
     await pickedFile.copyTo(path);
     // A provider may report no size, or a wrong one.

@@ -11,6 +11,11 @@ function getMatchKey({ name, unit }) {
   return `${unit} ${normalizeSearchText(name)}`;
 }
 
+/** Unlike the match key, this keeps accents: "cam" is glass and "çam" is pine. */
+function getSpellingKey({ name, unit }) {
+  return `${unit} ${name.replace(/[İı]/g, "i").toLowerCase()}`;
+}
+
 /** A field that the file leaves empty never erases the stored value. */
 function findChanges(fileItem, storedItem, currency) {
   const storedValues = { ...storedItem, unitPrice: getItemPrice(storedItem, currency) };
@@ -38,34 +43,49 @@ function buildNewItem({ name, unit, kind, unitPrice, wastePct, minimumQuantity, 
 }
 
 /**
+ * Resolves to `takeStoredItem(fileItem)`, which returns each stored item at most once: items may share a name and unit,
+ * and an export must import back unchanged. An item with other accents matches only if no row spells it exactly.
+ */
+async function createItemMatcher(fileItems, storedItems) {
+  const fileSpellings = new Set();
+  await forEachChunk(fileItems, (chunk) => chunk.forEach((item) => fileSpellings.add(getSpellingKey(item))));
+
+  const candidatesByKey = new Map();
+  function addCandidate(item) {
+    const key = fileSpellings.has(getSpellingKey(item)) ? `exact ${getSpellingKey(item)}` : getMatchKey(item);
+    if (!candidatesByKey.has(key)) candidatesByKey.set(key, []);
+    candidatesByKey.get(key).push(item);
+  }
+  await forEachChunk(storedItems, (chunk) => chunk.forEach(addCandidate));
+
+  const takeCandidate = (key) => candidatesByKey.get(key)?.shift();
+  return (fileItem) => takeCandidate(`exact ${getSpellingKey(fileItem)}`) ?? takeCandidate(getMatchKey(fileItem));
+}
+
+/**
  * Matches `fileItems` to `storedItems` by name and unit. Resolves to `{ newItems, changedItems, unchangedCount,
  * rowErrors }`, where a changed item is `{ item, changes }` and the errors are the rows that repeat an earlier one.
  */
 export async function planPriceImport(fileItems, storedItems, { currency, onProgress }) {
-  // Stored items may share a name and unit. They are matched in turn, so that an export imports back unchanged.
-  const matchesByKey = new Map();
-  function getMatch(item) {
-    const key = getMatchKey(item);
-    if (!matchesByKey.has(key)) matchesByKey.set(key, { candidates: [], firstRowNumber: null });
-    return matchesByKey.get(key);
-  }
-  await forEachChunk(storedItems, (chunk) => chunk.forEach((item) => getMatch(item).candidates.push(item)));
-
+  const takeStoredItem = await createItemMatcher(fileItems, storedItems);
+  const firstRowNumbers = new Map();
   const plan = { newItems: [], changedItems: [], unchangedCount: 0, rowErrors: [] };
+
   function planItem(fileItem) {
     const { rowNumber, name } = fileItem;
-    const match = getMatch(fileItem);
-    const storedItem = match.candidates.shift();
+    const spellingKey = getSpellingKey(fileItem);
+    const firstRowNumber = firstRowNumbers.get(spellingKey);
+    const storedItem = takeStoredItem(fileItem);
     if (storedItem) {
       const changes = findChanges(fileItem, storedItem, currency);
       if (Object.keys(changes).length > 0) plan.changedItems.push({ item: storedItem, changes });
       else plan.unchangedCount += 1;
-    } else if (match.firstRowNumber === null) {
+    } else if (firstRowNumber === undefined) {
       plan.newItems.push(buildNewItem(fileItem, currency));
     } else {
-      plan.rowErrors.push({ rowNumber, name, code: "duplicate", text: String(match.firstRowNumber) });
+      plan.rowErrors.push({ rowNumber, name, code: "duplicate", text: String(firstRowNumber) });
     }
-    match.firstRowNumber ??= rowNumber;
+    firstRowNumbers.set(spellingKey, firstRowNumber ?? rowNumber);
   }
   await forEachChunk(fileItems, (chunk) => chunk.forEach(planItem), onProgress);
   return plan;

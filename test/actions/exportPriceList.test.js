@@ -24,7 +24,7 @@ async function previewBytes(app, bytes) {
 
 test("an English export has a byte order mark, commas and decimal points", async () => {
   expect(await exportText({ name: "Glass, 8 mm", unitPrice: "1250.5" }, "en-GB")).toBe(
-    '\ufeffName,Kind,Unit,Unit price,Currency,Waste %,Minimum,Active\r\n"Glass, 8 mm",Material,m²,1250.5,TRY,0,,Yes\r\n',
+    '\ufeffName,Kind,Unit,Unit price,Currency,Waste %,Minimum per piece,Active\r\n"Glass, 8 mm",Material,m²,1250.5,TRY,0,,Yes\r\n',
   );
 });
 

@@ -40,6 +40,19 @@ describe("matching", () => {
     expect(await getPricesByName(app.db)).toEqual({ "Işıklı küpeşte": "12" });
   });
 
+  test("names that differ only in an accent keep their own prices", async () => {
+    await createTestItem(app.db, { name: "Cam", unit: "m2", unitPrice: "1" });
+    await createTestItem(app.db, { name: "Çam", unit: "m2", unitPrice: "2" });
+    await importLines("ÇAM,m2,400", "CAM,m2,900");
+    expect(await getPricesByName(app.db)).toEqual({ Cam: "900", Çam: "400" });
+  });
+
+  test("a row does not take the item that a later row spells exactly", async () => {
+    await createTestItem(app.db, { name: "Cam", unit: "m2", unitPrice: "1" });
+    await importLines("Çam,m2,400", "Cam,m2,900");
+    expect(await getPricesByName(app.db)).toEqual({ Cam: "900", Çam: "400" });
+  });
+
   test("the same name in another unit is a new item", async () => {
     await createTestItem(app.db, { name: "Rail", unit: "m", unitPrice: "10" });
     expect(await previewLines("Rail,kg,12")).toMatchObject({ newItems: [{ unit: "kg" }], changedItems: [] });

@@ -44,8 +44,26 @@ describe("layout", () => {
     expect(items).toMatchObject([{ name: "Menteşe", unit: "piece", unitPrice: "45.5" }]);
   });
 
+  test("recognises the abbreviated titles of Turkish accounting software", async () => {
+    const { items } = await parseLines("Sıra No;Malzemenin Adı;Ölçü Br.;B.Fiyat;Tutar", "1;Lama;Kg.;32,5;65");
+    expect(items).toMatchObject([{ name: "Lama", unit: "kg", unitPrice: "32.5" }]);
+  });
+
+  test.each(["Minimum", "Minimum quantity", "Asgari miktar"])(
+    "does not bill a supplier's minimum order, titled %s, per piece",
+    async (title) => {
+      const { items } = await parseLines(`Name,Unit,Price,${title}`, "Screw,each,0.04,500");
+      expect(items).toMatchObject([{ minimumQuantity: null }]);
+    },
+  );
+
   test("does not choose between two price columns", async () => {
     const { rowErrors } = await parseLines("Ürün;Birim;Alış fiyatı;Satış fiyatı", "Cam;m2;10;15");
+    expect(rowErrors).toEqual([{ rowNumber: 2, code: "missingColumn", text: "unitPrice" }]);
+  });
+
+  test("does not take a price per 100 for the unit price", async () => {
+    const { rowErrors } = await parseLines("Product,Unit,Price per 100", "Screw,each,4.20");
     expect(rowErrors).toEqual([{ rowNumber: 2, code: "missingColumn", text: "unitPrice" }]);
   });
 
@@ -77,10 +95,18 @@ describe("encoding", () => {
     expect(items.at(-1).name).toBe("Işıklı küpeşte");
   });
 
+  test.each([
+    ["windows-1254", "Işık bandı"],
+    ["windows-1252", "Poignée de fenêtre Ø 42 – £"],
+  ])("reads a short %s file under English titles", async (encoding, name) => {
+    const { items } = await parseBytes(iconv.encode(`Name,Unit,Price\n${name},m,1`, encoding));
+    expect(items).toMatchObject([{ name }]);
+  });
+
   test("decodes with the encoding that the user chose", async () => {
-    const bytes = iconv.encode("Name,Unit,Price\nIşık,m,1", "windows-1254");
-    const { sheets } = await readPriceSheets(bytes, { encoding: "windows-1254" });
-    expect(sheets[0].rows[0].cells[0]).toBe("Işık");
+    const bytes = iconv.encode("Name,Unit,Price\nÞil,m,1", "windows-1252");
+    const { sheets } = await readPriceSheets(bytes, { encoding: "windows-1252" });
+    expect(sheets[0].rows[0].cells[0]).toBe("Þil");
   });
 });
 

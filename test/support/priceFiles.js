@@ -23,18 +23,31 @@ export function buildRowsXml(rows) {
   return rows.map((cells, index) => `<row r="${index + 1}">${buildCells(cells, index + 1).join("")}</row>`).join("");
 }
 
-/** Builds a one-sheet XLSX file. Style index n has the number format `formatCodes[n - 1]`. */
-export function buildWorkbook(rowsXml, formatCodes = []) {
+/** Builds an XLSX file of `sheets`, each `{ rowsXml, state }`. Style index n has the format `formatCodes[n - 1]`. */
+export function buildWorkbookOfSheets(sheets, formatCodes = []) {
   const formats = formatCodes.map((code, index) => `<numFmt numFmtId="${164 + index}" formatCode="${code}"/>`);
   const styles = formatCodes.map((code, index) => `<xf numFmtId="${164 + index}"/>`);
+  const sheetTags = sheets.map(
+    ({ state = "visible" }, index) => `<sheet name="Sheet ${index}" state="${state}" r:id="r${index}"/>`,
+  );
+  const relationships = sheets.map(
+    (sheet, index) =>
+      `<Relationship Id="r${index}" Type="${RELATIONSHIP_TYPE}/worksheet" Target="worksheets/sheet${index}.xml"/>`,
+  );
+  const sheetParts = sheets.map(({ rowsXml }, index) => [
+    `xl/worksheets/sheet${index}.xml`,
+    strToU8(`<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`),
+  ]);
   return zipSync({
-    "xl/workbook.xml": strToU8(`<workbook><sheets><sheet name="Prices" sheetId="1" r:id="r1"/></sheets></workbook>`),
-    "xl/_rels/workbook.xml.rels": strToU8(
-      `<Relationships><Relationship Id="r1" Type="${RELATIONSHIP_TYPE}/worksheet" Target="worksheets/sheet1.xml"/></Relationships>`,
-    ),
+    "xl/workbook.xml": strToU8(`<workbook><sheets>${sheetTags.join("")}</sheets></workbook>`),
+    "xl/_rels/workbook.xml.rels": strToU8(`<Relationships>${relationships.join("")}</Relationships>`),
     "xl/styles.xml": strToU8(
       `<styleSheet><numFmts>${formats.join("")}</numFmts><cellXfs><xf numFmtId="0"/>${styles.join("")}</cellXfs></styleSheet>`,
     ),
-    "xl/worksheets/sheet1.xml": strToU8(`<worksheet><sheetData>${rowsXml}</sheetData></worksheet>`),
+    ...Object.fromEntries(sheetParts),
   });
+}
+
+export function buildWorkbook(rowsXml, formatCodes) {
+  return buildWorkbookOfSheets([{ rowsXml }], formatCodes);
 }

@@ -11,6 +11,9 @@ import { assertRowCount, MAX_LEADING_ROWS } from "./limits";
 const DELIMITERS = ["\t", ";", "|", ","];
 const SAMPLE_LENGTH = 8 * 1024;
 const CHUNK_LENGTH = 64 * 1024;
+// chardet often takes Turkish text for Western European. Windows-1254 decodes both: it differs from these only in
+// having Ğ, İ and Ş where they have the Icelandic Ð, Ý and Þ, and in lacking Ž.
+const ENCODING_ALIASES = { "ISO-8859-1": "windows-1254", "ISO-8859-9": "windows-1254", "windows-1252": "windows-1254" };
 
 // chardet reads its input about 25 times, so it gets only the block in which ASCII ends and the one after it.
 function getEncodingSample(bytes) {
@@ -20,6 +23,11 @@ function getEncodingSample(bytes) {
   );
   const start = firstNonAsciiIndex - (firstNonAsciiIndex % SAMPLE_LENGTH);
   return bytes.subarray(start, start + 2 * SAMPLE_LENGTH);
+}
+
+function detectEncoding(bytes) {
+  const encoding = detect(getEncodingSample(bytes));
+  return ENCODING_ALIASES[encoding] ?? encoding;
 }
 
 function decodeText(bytes, encoding) {
@@ -89,6 +97,6 @@ function parseRows(text, onProgress) {
 }
 
 /** Resolves to the non-empty `rows` (`[{ rowNumber, cells }]`) of delimited text, and the `encoding` it was read in. */
-export async function readCsvRows(bytes, { encoding = detect(getEncodingSample(bytes)), onProgress }) {
+export async function readCsvRows(bytes, { encoding = detectEncoding(bytes), onProgress }) {
   return { encoding, rows: await parseRows(decodeText(bytes, encoding), onProgress) };
 }

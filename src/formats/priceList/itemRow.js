@@ -5,7 +5,7 @@ import { buildSearchKey } from "../../domain/searchText";
 import { hasContent } from "./cells";
 import { unescapeFormula } from "./formulaEscape";
 import { resolveNumber } from "./numberCells";
-import { findCurrency, findKind, findStatus, findUnit } from "./vocabulary";
+import { findCurrency, findKind, findStatus, findUnit, selectCurrency } from "./vocabulary";
 
 export const NUMBER_LIMITS = { unitPrice: MAX_AMOUNT, wastePct: MAX_MARKUP_PCT, minimumQuantity: MAX_QUANTITY };
 
@@ -51,17 +51,25 @@ function readNumber(field, text, parsedCell, { answers, separators }) {
   return { value: decimal.round(MAX_INPUT_DECIMALS, Big.roundHalfUp).toFixed(), question };
 }
 
-/** The price's own sign and the currency column each outrank the currency that the title or header names. */
-export function getStatedCurrency(priceCell, currencyText, { currency, sheetCurrency }) {
-  const statedCurrencies = [priceCell.symbol, currencyText]
-    .filter(Boolean)
-    .map((text) => findCurrency(text, currency) ?? text);
-  return statedCurrencies.find((code) => code !== currency) ?? statedCurrencies[0] ?? sheetCurrency;
+/** Suppliers put a price's currency in the next cell, under any title or none. */
+function findAdjacentCurrency(cells, { columns, currency }) {
+  const columnIndex = columns.unitPrice + 1;
+  if (Object.values(columns).includes(columnIndex)) return undefined;
+  return findCurrency(getCellText(cells[columnIndex]), currency);
+}
+
+/** Returns the currency of the row's price, if it has one. What the row states outranks the sheet's currency. */
+export function getStatedCurrency({ cells, numbers }, context) {
+  if (!numbers.unitPrice?.readings) return undefined;
+  const { columns, currency, sheetCurrency } = context;
+  const texts = [numbers.unitPrice.symbol, getCellText(cells[columns.currency]), findAdjacentCurrency(cells, context)];
+  const statedCurrencies = texts.filter(Boolean).map((text) => findCurrency(text, currency) ?? text);
+  return selectCurrency(statedCurrencies, currency) ?? sheetCurrency;
 }
 
 /** The value says whether the row's price is to be imported. */
-function readPriceAcceptance(priceCell, currencyText, context) {
-  const statedCurrency = priceCell?.readings && getStatedCurrency(priceCell, currencyText, context);
+function readPriceAcceptance(row, context) {
+  const statedCurrency = getStatedCurrency(row, context);
   if (!statedCurrency || statedCurrency === context.currency) return { value: true };
   const question = { id: `currency:${statedCurrency}`, type: "currency", text: statedCurrency };
   const answer = context.answers[question.id];
@@ -91,7 +99,7 @@ export function readItemRow({ rowNumber, cells, numbers }, context) {
     readNumber(field, getText(field), numbers[field], context),
   );
   const unit = readUnit(getText("unit"), context);
-  const isPriceAccepted = readPriceAcceptance(numbers.unitPrice, getText("currency"), context);
+  const isPriceAccepted = readPriceAcceptance({ cells, numbers }, context);
   const results = [name, unitPrice, wastePct, minimumQuantity, unit, isPriceAccepted];
 
   // No answer could save a row with such an error, so it raises no question.

@@ -1,7 +1,7 @@
 import Big from "big.js";
 
 const MAX_CELL_LENGTH = 60;
-const PLACEHOLDER = /^([-–—]+|n\/?a|#n\/a|null|yok|#yok)?$/i;
+const PLACEHOLDER = /^([-–—]+|n\/?a|#n\/a|null|yok|#yok|poa|sorunuz)?$/i;
 // Prices are entered before VAT, so a "+ VAT" note changes nothing. "350,-" is 350 with no fraction.
 const IGNORED_SUFFIX = /\s*\+\s*(kdv|vat)$|[.,][-–]+(?=\D*$)/i;
 const NUMBER_PARTS = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?(?:e[+-]?\d{1,2})?)(\D*)$/i;

@@ -2,7 +2,7 @@ import { forEachChunk, scaleProgress } from "../../domain/chunkedWork";
 import { getCellText } from "../../domain/priceSheet";
 import { getStatedCurrency, NUMBER_LIMITS, readItemRow } from "./itemRow";
 import { getProvenSeparator, parseNumberCell } from "./numberCells";
-import { findCurrencyInText } from "./vocabulary";
+import { findCurrencyInText, selectCurrency } from "./vocabulary";
 
 const REQUIRED_FIELDS = ["name", "unitPrice"];
 const NUMBER_FIELDS = Object.keys(NUMBER_LIMITS);
@@ -25,18 +25,22 @@ async function parseNumberColumns(rows, columns, onProgress) {
   return { parsedRows, separators: Object.fromEntries(entries.map(([field, [separator]]) => [field, separator])) };
 }
 
-function findSheetCurrency({ header, titleRows }, columns, currency) {
-  const texts = [header[columns.unitPrice] ?? "", ...titleRows.map(({ cells }) => cells.map(getCellText).join(" "))];
-  return texts.map((text) => findCurrencyInText(text, currency)).find(Boolean);
+/** A footnote, a group heading or a second header row has a single text, and no price. */
+function isNoteRow({ cells, numbers }) {
+  return !numbers.unitPrice?.readings && cells.filter((cell) => cell !== "").length === 1;
+}
+
+/** The price column's title outranks the title rows and notes. */
+function findSheetCurrency({ header, titleRows }, parsedRows, { columns, currency }) {
+  const noteCurrencies = [...titleRows, ...parsedRows.filter(isNoteRow)]
+    .map(({ cells }) => findCurrencyInText(cells.map(getCellText).join(" "), currency))
+    .filter(Boolean);
+  return findCurrencyInText(header[columns.unitPrice] ?? "", currency) ?? selectCurrency(noteCurrencies, currency);
 }
 
 function findFirstCurrency(parsedRows, context) {
-  for (const { cells, numbers } of parsedRows) {
-    const currencyText = getCellText(cells[context.columns.currency]);
-    const currency = numbers.unitPrice?.readings && getStatedCurrency(numbers.unitPrice, currencyText, context);
-    if (currency) return currency;
-  }
-  return null;
+  const row = parsedRows.find((candidate) => getStatedCurrency(candidate, context));
+  return row ? getStatedCurrency(row, context) : null;
 }
 
 /**
@@ -49,7 +53,7 @@ export async function readSheetItems(sheet, { columns = sheet.columns, answers =
   if (missingFields.length > 0) return { items: [], rowErrors: [], questions: [], missingFields, currency };
 
   const { parsedRows, separators } = await parseNumberColumns(sheet.rows, columns, scaleProgress(onProgress, 0, 0.4));
-  const sheetCurrency = findSheetCurrency(sheet, columns, currency);
+  const sheetCurrency = findSheetCurrency(sheet, parsedRows, { columns, currency });
   const context = { columns, answers, separators, currency, sheetCurrency, headerLength: sheet.header.length };
   context.currency ??= findFirstCurrency(parsedRows, context);
 

@@ -10,10 +10,10 @@ function createLookup(aliasesByValue) {
 }
 
 // Aliases are in the form of buildSearchKey: lower case, without accents, spaces or punctuation.
-export const findUnit = createLookup({
+const findUnitByAlias = createLookup({
   m: "m mt mtr metre metres meter meters lm linm linearmetre linearmeter runningmetre mtul metretul",
   m2: "m2 mt2 sqm squaremetre squaremetres squaremeter squaremeters metrekare",
-  piece: "piece pieces pc pcs each ea adet ad adt tane",
+  piece: "piece pieces pc pcs each ea nr adet ad adt tane",
   hour: "hour hours h hr hrs saat sa",
   set: "set sets takim tk tkm",
   kg: "kg kgs kilo kilogram kilograms",
@@ -21,6 +21,10 @@ export const findUnit = createLookup({
   sheet: "sheet sheets sht plaka levha tabaka",
   day: "day days gun yevmiye",
 });
+
+export function findUnit(text) {
+  return findUnitByAlias(text.replace(/^per /i, ""));
+}
 
 export const findKind = createLookup({
   material: "material materials malzeme malzemeler",
@@ -63,7 +67,7 @@ const CURRENCY_CODES_BY_ALIAS = new Map(
 // Excel writes "?" for a sign that the file's code page lacks, such as the lira's.
 const CURRENCY_SIGN = /^[?¢¤\u20a0-\u20cf]$/;
 const CURRENCY_TOKENS = /[$¢-¥\u20a0-\u20cf]|[A-Za-z\u00c0-\u017f]+/g;
-const CODES_THAT_ARE_WORDS = ["ALL", "TOP"];
+const CODES_THAT_ARE_WORDS = ["ALL", "CUP", "GEL", "MOP", "PEN", "TOP"];
 
 /**
  * Returns the ISO code that `text` stands for, the sign itself for an unknown currency sign, or undefined.
@@ -86,4 +90,9 @@ export function findCurrencyInText(text, preferredCode) {
     .filter(isCandidate)
     .map((token) => findCurrency(token, preferredCode))
     .find(Boolean);
+}
+
+/** Of conflicting `codes`, one that differs from `expectedCode` is returned, so that the user is asked about it. */
+export function selectCurrency(codes, expectedCode) {
+  return codes.find((code) => code !== expectedCode) ?? codes[0];
 }

@@ -13,7 +13,7 @@ const MAX_GRID_CELLS = 5000000;
 const TAGS_PER_STEP = 10000;
 
 const ATTRIBUTE_PATTERNS = Object.fromEntries(
-  ["r", "s", "Id", "Target", "r:id", "numFmtId", "formatCode"].map((name) => [
+  ["r", "s", "state", "Id", "Target", "r:id", "numFmtId", "formatCode"].map((name) => [
     name,
     new RegExp(`\\s${name}=(["'])(.*?)\\1`),
   ]),
@@ -53,12 +53,15 @@ function readStyleSymbols(stylesXml) {
   return findTags(cellStylesXml, "xf").map((tag) => symbolsById.get(getAttribute(tag, "numFmtId")));
 }
 
-function getSheetPaths(parts) {
+function listSheets(parts) {
   const relationships = findTags(getPartText(parts, "xl/_rels/workbook.xml.rels"), "Relationship");
   const targetsById = new Map(relationships.map((tag) => [getAttribute(tag, "Id"), getAttribute(tag, "Target")]));
   return findTags(getPartText(parts, "xl/workbook.xml"), "sheet").map((tag) => {
     const target = targetsById.get(getAttribute(tag, "r:id"));
-    return target.startsWith("/") ? target.slice(1) : `xl/${target}`;
+    return {
+      path: target.startsWith("/") ? target.slice(1) : `xl/${target}`,
+      isHidden: /hidden/i.test(getAttribute(tag, "state")),
+    };
   });
 }
 
@@ -92,16 +95,17 @@ async function readSheetSymbols(sheetXml, styleSymbols) {
   return { symbols, gridCellCount: extent.rowNumber * extent.columnNumber };
 }
 
-/** Resolves to one function `(rowNumber, columnNumber) => symbol` for each sheet, in the workbook's order. */
-export async function readNumberSymbols(parts) {
+/** Resolves to `{ isHidden, getSymbol(rowNumber, columnNumber) }` for each sheet, in the workbook's order. */
+export async function readSheetFormats(parts) {
   const styleSymbols = readStyleSymbols(getPartText(parts, "xl/styles.xml"));
-  const lookups = [];
+  const sheetFormats = [];
   let totalCellCount = 0;
-  for (const path of getSheetPaths(parts)) {
+  for (const { path, isHidden } of listSheets(parts)) {
     const { symbols, gridCellCount } = await readSheetSymbols(getPartText(parts, path), styleSymbols);
     totalCellCount += gridCellCount;
     if (totalCellCount > MAX_GRID_CELLS) throw new AppError("priceImport.errors.workbookTooLarge");
-    lookups.push((rowNumber, columnNumber) => symbols.get(`${rowNumber}:${columnNumber}`) ?? "");
+    const getSymbol = (rowNumber, columnNumber) => symbols.get(`${rowNumber}:${columnNumber}`) ?? "";
+    sheetFormats.push({ isHidden, getSymbol });
   }
-  return lookups;
+  return sheetFormats;
 }

@@ -5,7 +5,7 @@ import { AppError } from "../../domain/appError";
 import { forEachChunk, scaleProgress } from "../../domain/chunkedWork";
 import { cleanCellText, hasContent } from "./cells";
 import { inflateWorkbook } from "./xlsxArchive";
-import { readNumberSymbols } from "./xlsxFormats";
+import { readSheetFormats } from "./xlsxFormats";
 
 // Excel shows 15 significant digits and stores 17, such as 5323.5400000000009.
 const EXCEL_PRECISION = 15;
@@ -32,18 +32,20 @@ async function convertRows(data, getSymbol) {
 
 async function readSheets(bytes, onProgress) {
   const parts = await inflateWorkbook(bytes, scaleProgress(onProgress, 0, 0.3));
-  const symbolLookups = await readNumberSymbols(parts);
+  const sheetFormats = await readSheetFormats(parts);
   onProgress?.(0.5);
   // The library inflates large entries in a Worker, which Hermes lacks. Stored entries need no inflating.
   const workbook = await readXlsxFile(zipSync(parts, { level: 0 }));
   const sheets = [];
   for (const [index, { sheet, data = [] }] of workbook.entries()) {
-    sheets.push({ name: sheet, rows: await convertRows(data, symbolLookups[index]) });
+    const { isHidden, getSymbol } = sheetFormats[index];
+    // A hidden sheet often holds last year's prices or the supplier's costs, under the same header.
+    if (!isHidden) sheets.push({ name: sheet, rows: await convertRows(data, getSymbol) });
   }
   return sheets;
 }
 
-/** Resolves to `[{ name, rows }]`, with each sheet's non-empty rows as `{ rowNumber, cells }`. */
+/** Resolves to `[{ name, rows }]`, with each visible sheet's non-empty rows as `{ rowNumber, cells }`. */
 export async function readXlsxSheets(bytes, { onProgress }) {
   try {
     return await readSheets(bytes, onProgress);

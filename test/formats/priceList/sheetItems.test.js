@@ -29,6 +29,8 @@ describe("numbers", () => {
     ["0", "0"],
     ["12.3456789", "12.345679"],
     ["-", null],
+    ["POA", null],
+    ["Sorunuz", null],
   ])("reads %s as %s", async (text, expected) => {
     expect(getPrices(await readPrices([text]))).toEqual([expected]);
   });
@@ -69,6 +71,14 @@ describe("numbers", () => {
 describe("units", () => {
   const lines = ["Name;Unit;Price", "Sealant;Kutu;5", "Screws;KUTU.;7"];
 
+  test.each([
+    ["per m", "m"],
+    ["Per hour", "hour"],
+    ["nr", "piece"],
+  ])("reads %s as %s", async (text, expected) => {
+    expect((await readLines(["Name;Unit;Price", `Rail;${text};5`])).items).toMatchObject([{ unit: expected }]);
+  });
+
   test("asks once about an unknown unit, however it is spelled", async () => {
     expect((await readLines(lines)).questions).toEqual([{ id: "unit:kutu", type: "unit", text: "Kutu", rowCount: 2 }]);
   });
@@ -94,8 +104,34 @@ describe("currencies", () => {
     ["a currency column", ["Name;Unit;Price;Döviz", "Rail;m;12;EURO"]],
     ["the header", ["Name;Unit;Price (EUR)", "Rail;m;12"]],
     ["the title", ["ALL PRICES IN €", "Name;Unit;Price", "Rail;m;12"]],
+    ["a second header row", ["Name;Unit;Price", ";;(EUR)", "Rail;m;12"]],
+    ["a footnote", ["Name;Unit;Price", "Rail;m;12", "Not: Fiyatlarımız EURO bazındadır.;;"]],
+    ["a heading below a title in TL", ["Fiyatlar TL", "Name;Unit;Price", "İTHAL (EUR);;", "Rail;m;12"]],
+    ["an untitled column beside it", ["Name;Unit;Price;", "Rail;m;12;EUR"]],
+    ["a column with an unknown title beside it", ["Name;Unit;Price;Kur", "Rail;m;12;€"]],
+    ["a column titled Döviz kodu", ["Döviz kodu;Name;Unit;Price", "EUR;Rail;m;12"]],
+    ["a column titled Para Br.", ["Para Br.;Name;Unit;Price", "EUR;Rail;m;12"]],
   ])("holds back a price that %s marks as another currency", async (description, lines) => {
-    expect((await readLines(lines)).rowErrors).toMatchObject([{ code: "otherCurrency", text: "EUR" }]);
+    const { rowErrors } = await readLines(lines);
+    expect(rowErrors).toContainEqual(expect.objectContaining({ name: "Rail", code: "otherCurrency", text: "EUR" }));
+  });
+
+  test("holds back a selling price in another currency than the buying price", async () => {
+    const lines = ["Ürün;Birim;Alış fiyatı;Döviz;Satış fiyatı;Döviz", "Rail;m;300;TL;12;EUR"];
+    const { rowErrors } = await readLines(lines, { columns: { name: 0, unit: 1, currency: 3, unitPrice: 4 } });
+    expect(rowErrors).toMatchObject([{ code: "otherCurrency", text: "EUR" }]);
+  });
+
+  test("the currency in the price's title outranks a footnote", async () => {
+    expect(getPrices(await readLines(["Name;Unit;Price (TL)", "Rail;m;12", "1 EUR = 35 TL;;"]))).toEqual(["12"]);
+  });
+
+  test("does not take a currency from the name of an unpriced item", async () => {
+    expect(getPrices(await readLines(["Name;Unit;Price", "Rail;m;12", "Euro hinge;piece;"]))).toEqual(["12", null]);
+  });
+
+  test("does not take the unit beside a price for a currency code", async () => {
+    expect((await readLines(["Name;Price;Unit", "Tape;12;TOP"])).questions).toMatchObject([{ type: "unit" }]);
   });
 
   test.each([
@@ -105,8 +141,8 @@ describe("currencies", () => {
     expect(getPrices(await readPrices(["12 €"], { answers: { "currency:EUR": answer } }))).toEqual([expected]);
   });
 
-  test("does not take a word in the title for a currency code", async () => {
-    expect((await readLines(["Ron's prices", "Name;Unit;Price", "Rail;m;12"])).rowErrors).toEqual([]);
+  test.each(["Ron's prices", "EGE PEN BAYİ LİSTESİ"])("finds no currency code in the title %s", async (title) => {
+    expect((await readLines([title, "Name;Unit;Price", "Rail;m;12"])).rowErrors).toEqual([]);
   });
 
   test("reads a dollar sign as the user's own dollar", async () => {

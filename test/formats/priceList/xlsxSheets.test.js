@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from "fflate";
 import { parsePriceList } from "../../../src/formats/priceListFile";
-import { buildRowsXml, buildWorkbook, readPriceFixture } from "../../support/priceFiles";
+import { buildRowsXml, buildWorkbook, buildWorkbookOfSheets, readPriceFixture } from "../../support/priceFiles";
 
 const HEADER = ["Name", "Unit", "Price"];
 
@@ -40,6 +40,14 @@ test.each(["[$₺-41F]#,##0.00", "[$-41F]#,##0.00;[Red]\\-#,##0.00"])(
     expect(items).toMatchObject([{ unitPrice: "12" }]);
   },
 );
+
+test.each(["hidden", "veryHidden"])("a %s sheet is not read", async (state) => {
+  const workbook = buildWorkbookOfSheets([
+    { rowsXml: buildRowsXml([HEADER, ["Rail", "m", 10]]), state },
+    { rowsXml: buildRowsXml([HEADER, ["Rail", "m", 12]]) },
+  ]);
+  expect((await parseWorkbook(workbook)).items).toMatchObject([{ unitPrice: "12" }]);
+});
 
 test("a sheet above fflate's Worker threshold of 512 kB is read without a Worker", async () => {
   const rows = Array.from({ length: 6000 }, (_, index) => [`Item ${index}`, "m", index]);
