@@ -99,8 +99,9 @@ export function getVisibleErrors(form, errors) {
 /** True if leaving would lose something. Choosing a shape or a template before typing anything is not a loss. */
 export function hasUnsavedChanges(form, savedForm) {
   const [current, saved] = [form, savedForm].map((state) => readMeasurementForm(state).measurement);
-  const isBlank = ({ dimensions, note }) => Object.keys(dimensions).length === 0 && note === "";
-  const isLabelTyped = current.label !== saved.label && current.templateId === null;
+  const isBlank = ({ dimensions, openings, note }) =>
+    Object.keys(dimensions).length === 0 && openings.every(({ width, height }) => !width && !height) && note === "";
+  const isLabelTyped = form.label !== savedForm.label && form.label !== form.suggestedLabel;
   if (isBlank(current) && isBlank(saved)) return isLabelTyped;
   return JSON.stringify(current) !== JSON.stringify(saved);
 }

@@ -126,6 +126,15 @@ describe("unsaved changes", () => {
     expect(hasUnsavedChanges(form, emptyForm)).toBe(true);
   });
 
+  test("a label typed after choosing a template is a change", () => {
+    const form = fillForm("rectangle", applyTemplate(WINDOW), { type: "setDetails", label: "Kitchen", note: "" });
+    expect(hasUnsavedChanges(form, emptyForm)).toBe(true);
+  });
+
+  test("an opening typed before the dimensions is a change", () => {
+    expect(hasUnsavedChanges(fillForm("rectangle", ADD_OPENING, "90"), emptyForm)).toBe(true);
+  });
+
   test("a stored measurement reads back unchanged", () => {
     const measurement = getMeasurement(
       fillForm(
