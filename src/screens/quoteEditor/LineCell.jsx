@@ -11,6 +11,10 @@ import { ItemLine } from "./ItemLine";
 import { useIsDraft, useQuoteState, useQuoteStore } from "./quoteContext";
 import { SectionLine } from "./SectionLine";
 
+// A drag that began on touch would race with the native scroll. When the scroll wins, the list cancels the drag's
+// gesture without ending the drag: the row stays lifted, and the next swipe moves it instead of scrolling.
+const DRAG_DELAY_MS = 120;
+
 function DragHandle({ line, onDrag }) {
   const styles = useStyles();
   const { t } = useFormat();
@@ -25,7 +29,8 @@ function DragHandle({ line, onDrag }) {
         { name: "moveDown", label: t("quoteEditor.moveDown") },
       ]}
       onAccessibilityAction={({ nativeEvent }) => moveLine(nativeEvent.actionName === "moveUp" ? -1 : 1)}
-      onPressIn={onDrag}
+      delayLongPress={DRAG_DELAY_MS}
+      onLongPress={onDrag}
       style={styles.handle}
     >
       <Icon name="reorder-two-outline" color="textSecondary" />
