@@ -67,7 +67,7 @@ export function TextField({
         {...props}
       />
       {Boolean(suffix) && (
-        <Text variant="label" color="textSecondary" style={styles.suffix}>
+        <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.4} style={styles.suffix}>
           {suffix}
         </Text>
       )}

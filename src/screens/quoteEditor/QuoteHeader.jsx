@@ -9,15 +9,17 @@ import { useQuoteMenu } from "./useQuoteMenu";
 
 export function QuoteHeader() {
   const { t, formatShortDate } = useFormat();
-  const { isNarrow } = useLayout();
+  const { isNarrow, isStacked } = useLayout();
   const quote = useQuoteFields("number", "revision", "status", "superseded", "validUntil");
   const showQuoteMenu = useQuoteMenu();
   const validity = t("quoteEditor.validUntilDate", { date: formatShortDate(quote.validUntil) });
 
-  // A narrow header has room for the number or the chip. A locked quote's banner names its status anyway.
-  const hasChip = !isNarrow || (quote.status === "draft" && quote.revision === 1);
+  // The number comes before the chip. Without one, the subtitle marks a draft and the banner names any other status.
+  const isDraft = quote.status === "draft";
+  const hasChip = !isNarrow || (isDraft && quote.revision === 1 && !isStacked);
+  const subtitle = isDraft && !hasChip ? `${t("quoteStatus.draft")} · ${validity}` : validity;
   return (
-    <Header title={formatQuoteNumber(quote)} subtitle={validity}>
+    <Header title={formatQuoteNumber(quote)} subtitle={subtitle}>
       {hasChip && <QuoteStatusChip quote={quote} />}
       <IconButton icon="ellipsis-horizontal" label={t("common.more")} onPress={showQuoteMenu} />
     </Header>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { AmountText } from "../../components/AmountText";
 import { Text } from "../../components/Text";
 import { spacing } from "../../theme/tokens";
 
@@ -6,18 +7,16 @@ import { spacing } from "../../theme/tokens";
 export function TotalSummary({ label, text, isWarning }) {
   return (
     <View accessible aria-label={`${label}: ${text}`} style={styles.summary}>
-      <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+      <Text variant="secondary" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
-      <Text
+      <AmountText
+        amount={text}
         variant={isWarning ? "heading" : "figure"}
         color={isWarning ? "warning" : "text"}
-        isFigure
         maxFontSizeMultiplier={1.3}
         style={styles.figure}
-      >
-        {text}
-      </Text>
+      />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { AmountRow } from "../../components/AmountRow";
+import { AmountText } from "../../components/AmountText";
 import { Card, Divider } from "../../components/Card";
 import { Text } from "../../components/Text";
 import { formatQuoteTotal } from "../../i18n/quoteText";
@@ -19,9 +20,10 @@ export function ComparisonTotals({ before, after, totalDifference }) {
     <Card>
       <View accessible style={styles.difference}>
         <Text variant="secondary">{t("comparison.difference")}</Text>
-        <Text variant={totalDifference === null ? "heading" : "figure"} isFigure maxFontSizeMultiplier={1.3}>
-          {formatDifference(totalDifference, after.currency, format)}
-        </Text>
+        <AmountText
+          variant={totalDifference === null ? "heading" : "figure"}
+          amount={formatDifference(totalDifference, after.currency, format)}
+        />
       </View>
       <Divider />
       {[before, after].map((quote) => (
