@@ -1,18 +1,24 @@
 import { Component } from "react";
+import { BottomBar } from "../components/BottomBar";
+import { Button } from "../components/Button";
 import { EmptyState } from "../components/EmptyState";
 import { Screen } from "../components/Screen";
 import { useFormat } from "../state/appContext";
 
 function RecoveryScreen({ onRestart }) {
   const { t } = useFormat();
+  const footer = (
+    <BottomBar>
+      <Button label={t("errors.crashAction")} icon="refresh" onPress={onRestart} />
+    </BottomBar>
+  );
   return (
-    <Screen>
+    <Screen footer={footer}>
       <EmptyState
         icon="construct-outline"
         tone="danger"
         title={t("errors.crashTitle")}
         message={t("errors.crashMessage")}
-        action={{ label: t("errors.crashAction"), variant: "primary", onPress: onRestart }}
       />
     </Screen>
   );
