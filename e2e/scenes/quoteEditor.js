@@ -18,7 +18,7 @@ async function typeAgreedTotal(controls, text) {
 
 const draftScenes = {
   draftMenu: ({ press, t }) => press(t("common.more")),
-  customerMenu: async ({ page, t }) => page.getByText(t("quoteEditor.measurementCount", { count: 3 })).click(),
+  customerMenu: async ({ page, t }) => page.getByText(t("job.measurementCount", { count: 3 })).click(),
   line: openFirstLine,
   async lineErrors(controls) {
     const { fill, press, t } = controls;

@@ -7,17 +7,15 @@ import { getQuoteSnapshot } from "../db/quoteSnapshots";
 import { getSettings } from "../db/settings";
 import { buildQuoteDocument } from "../documents/quote/quoteDocument";
 import { buildQuoteSnapshot } from "../documents/snapshot";
-import { AppError } from "../domain/appError";
+import { assertQuoteComplete } from "../domain/quoteTotals";
 import { createMediaPath } from "../domain/storagePaths";
 import { createFormat } from "../i18n/format";
 import { resolveLocale } from "../i18n/locale";
 import { loadPrintEnvironment, readImageUri, renderDocumentPhotos } from "./documentAssets";
 
-/** Returns the quote if it can be printed: at least one line counts, and every line has a price. */
 export async function requireCompleteQuote(db, quoteId) {
   const quote = await requireQuote(db, quoteId);
-  if (quote.unpricedLineCount > 0) throw new AppError("quoteErrors.missingPrice");
-  if (quote.pricedLineCount === 0) throw new AppError("quoteErrors.noLines");
+  assertQuoteComplete(quote);
   return quote;
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { formatQuoteNumber } from "../domain/quoteNumber";
 import { formatQuoteTotal } from "../i18n/quoteText";
 import { useFormat } from "../state/appContext";
+import { openRecord } from "../state/recordRoutes";
 import { spacing } from "../theme/tokens";
 import { useLayout } from "../theme/useLayout";
 import { QuoteStatusChip } from "./QuoteStatusChip";
@@ -50,7 +51,7 @@ export function QuoteRow({ quote, title = quote.customerName, subtitle }) {
       title={title}
       subtitle={subtitle}
       trailing={<QuoteFigures quote={quote} />}
-      onPress={() => navigation.navigate("QuoteEditor", { quoteId: quote.id })}
+      onPress={() => openRecord(navigation, "QuoteEditor", { quoteId: quote.id })}
     >
       {!subtitle && <JobAndNumber quote={quote} />}
     </Row>

@@ -40,9 +40,15 @@ export async function setCustomerArchived(db, id, archived) {
   await updateRow(db, "customers", id, { archived });
 }
 
-/** @param {{ customerId: string } | { newCustomer: { name: string, phone?: string } }} selection */
-export async function resolveCustomerId(tx, selection) {
-  return selection.customerId ?? createCustomer(tx, selection.newCustomer);
+/**
+ * Returns the id of the customer that new work is for. An archived one is restored, or no list would lead to that work.
+ *
+ * @param {{ customerId: string } | { newCustomer: { name: string, phone?: string } }} selection
+ */
+export async function resolveCustomerId(tx, { customerId, newCustomer }) {
+  if (!customerId) return createCustomer(tx, newCustomer);
+  await tx.run("UPDATE customers SET archived = 0 WHERE id = ? AND archived = 1", [customerId]);
+  return customerId;
 }
 
 export async function getCustomer(db, id) {

@@ -8,6 +8,9 @@ const SELECT_JOBS = `
   FROM jobs CROSS JOIN customers ON customers.id = jobs.customerId`;
 const NEWEST_FIRST = "ORDER BY jobs.createdAt DESC, jobs.id DESC";
 
+// An implicit job was created together with a quote, and the user has not described it since.
+const IS_IMPLICIT = "title = '' AND reference = '' AND siteAddress = ''";
+
 function buildJobRow({ title = "", siteAddress = "", reference = "" }) {
   return { title, siteAddress, reference, searchKey: buildSearchKey(title, reference, siteAddress) };
 }
@@ -57,6 +60,23 @@ export function countJobRecords(db, id) {
       (SELECT COUNT(*) FROM photos WHERE jobId = ?) AS photoCount`,
     [id, id, id],
   );
+}
+
+/** Gives an implicit job to `customerId` if `quoteId` is its only quote. Returns whether it did. */
+export async function moveImplicitJob(db, id, { quoteId, customerId }) {
+  const { changes } = await db.run(
+    `UPDATE jobs SET customerId = ? WHERE id = ? AND ${IS_IMPLICIT}
+       AND NOT EXISTS (SELECT 1 FROM quotes WHERE jobId = jobs.id AND quotes.id <> ?)`,
+    [customerId, id, quoteId],
+  );
+  return changes > 0;
+}
+
+/** Deletes an implicit job that has no quote, measurement or photo, and so would only clutter its customer's card. */
+export async function deleteEmptyImplicitJob(db, id) {
+  const { quoteCount, measurementCount, photoCount } = await countJobRecords(db, id);
+  if (quoteCount + measurementCount + photoCount > 0) return;
+  await db.run(`DELETE FROM jobs WHERE id = ? AND ${IS_IMPLICIT}`, [id]);
 }
 
 /** Cascades to measurements and photos. A foreign key refuses it while the job has a quote. */

@@ -1,6 +1,8 @@
 import { AppError } from "../domain/appError";
 import { findPriceDifferences } from "../domain/priceDifferences";
 import { canCloseQuote, canReviseQuote } from "../domain/quoteStatus";
+import { assertQuoteComplete } from "../domain/quoteTotals";
+import { deleteEmptyImplicitJob } from "./jobs";
 import { pickFields } from "./pickFields";
 import { insertQuoteLines, listQuoteLines } from "./quoteLines";
 import { copyQuotePhotos } from "./quotePhotos";
@@ -11,9 +13,7 @@ import { updateRow } from "./rows";
 /** Locks a complete draft and stores `snapshot`, from which its document is built from then on. */
 export function markQuoteSent(db, id, snapshot) {
   return db.runInTransaction(async (tx) => {
-    const draft = await requireDraft(tx, id);
-    if (draft.unpricedLineCount > 0) throw new AppError("quoteErrors.missingPrice");
-    if (draft.pricedLineCount === 0) throw new AppError("quoteErrors.noLines");
+    assertQuoteComplete(await requireDraft(tx, id));
     const now = tx.getNow().getTime();
     await insertQuoteSnapshot(tx, id, snapshot);
     await updateRow(tx, "quotes", id, { status: "sent", sentAt: now, updatedAt: now });
@@ -98,11 +98,15 @@ export function duplicateQuote(db, id, { customerId, jobId = null, shouldUseList
   });
 }
 
-/** Deletes a draft with its lines. Returns the id of the previous revision, which is current again, or null. */
-export function deleteDraft(db, id) {
+/**
+ * Deletes a draft with its lines and, unless `shouldKeepJob`, an implicit job that it leaves empty.
+ * Returns the id of the previous revision, which is current again, or null.
+ */
+export function deleteDraft(db, id, { shouldKeepJob = false } = {}) {
   return db.runInTransaction(async (tx) => {
     const draft = await requireDraft(tx, id);
     await tx.run("DELETE FROM quotes WHERE id = ?", [id]);
+    if (!shouldKeepJob) await deleteEmptyImplicitJob(tx, draft.jobId);
     const previousRevision = await tx.getFirst("SELECT id FROM quotes WHERE number = ? AND revision = ?", [
       draft.number,
       draft.revision - 1,

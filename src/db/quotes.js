@@ -129,7 +129,8 @@ export function updateDraft(db, id, changes) {
     });
     // The chosen photos belong to the previous job.
     if (ownerChanges.jobId !== draft.jobId) await tx.run("DELETE FROM quotePhotos WHERE quoteId = ?", [id]);
-    if (changes.marginPct !== undefined) await updateSettings(tx, { lastMarginPct: changes.marginPct });
+    const isMarginChanged = changes.marginPct !== undefined && changes.marginPct !== draft.marginPct;
+    if (isMarginChanged) await updateSettings(tx, { lastMarginPct: changes.marginPct });
   });
 }
 

@@ -2,6 +2,8 @@ import Big from "big.js";
 import { toCalendarDate } from "./calendarDate";
 import { roundMoney } from "./decimal";
 
+export const OUTCOMES = ["approved", "lost", "pending"];
+
 /** Returns the first day of each of the last `monthCount` local months, oldest first. */
 export function listRecentMonths(now, monthCount) {
   return Array.from(
@@ -24,7 +26,7 @@ function addTallies(tallies) {
 }
 
 function summarizeOutcomes(getTally) {
-  const [approved, lost, pending] = ["approved", "lost", "pending"].map(getTally);
+  const [approved, lost, pending] = OUTCOMES.map(getTally);
   const closedCount = approved.count + lost.count;
   return {
     sent: addTallies([approved, lost, pending]),

@@ -1,4 +1,5 @@
 import Big from "big.js";
+import { AppError } from "./appError";
 import { getPctFactor } from "./decimal";
 
 const ZERO = new Big(0);
@@ -57,6 +58,12 @@ export function calculateTotalsFromSubtotal(subtotal, quote) {
 /** A quote can be previewed and sent when at least one line counts and no line, optional or not, lacks a price. */
 export function isQuoteComplete({ pricedLineCount, unpricedLineCount }) {
   return pricedLineCount > 0 && unpricedLineCount === 0;
+}
+
+/** Throws an AppError that says why the quote is incomplete. */
+export function assertQuoteComplete(quote) {
+  if (isQuoteComplete(quote)) return;
+  throw new AppError(quote.unpricedLineCount > 0 ? "quoteErrors.missingPrice" : "quoteErrors.noLines");
 }
 
 /** Returns each line's total, in the order of `lines`, with the subtotal and the counts that isQuoteComplete reads. */

@@ -13,8 +13,14 @@ const comparePortion = (typeField, valueField) => (before, after) =>
   isSameDecimal(before[valueField], after[valueField]) &&
   (before[typeField] === after[typeField] || isSameDecimal(after[valueField], 0));
 
+function serializeSize({ measurementSource }) {
+  const { shape, dimensions = {}, openings, pieceCount } = measurementSource?.measurement ?? {};
+  return JSON.stringify([shape, Object.entries(dimensions).sort(), openings, pieceCount]);
+}
+
 const LINE_COMPARATORS = {
   description: compareValue("description"),
+  measurement: (before, after) => serializeSize(before) === serializeSize(after),
   quantity: (before, after) => isSameDecimal(before.quantity, after.quantity) && before.unit === after.unit,
   unitPrice: compareDecimal("unitPrice"),
   wastePct: compareDecimal("wastePct"),

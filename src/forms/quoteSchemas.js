@@ -27,12 +27,16 @@ function createPortionRule(format, type) {
   return createDecimalRule(format, { max: type === "pct" ? MAX_RATE_PCT : MAX_AMOUNT, emptyValue: "0" });
 }
 
+export function createVatRule(format) {
+  return createDecimalRule(format, { max: MAX_RATE_PCT, emptyValue: "0" });
+}
+
 export function createPricingSchema(format, discountType) {
   return z.object({
     marginPct: createDecimalRule(format, { max: MAX_MARKUP_PCT, emptyValue: "0" }),
     discountValue: createPortionRule(format, discountType),
     deliveryAmount: createDecimalRule(format, { emptyValue: "0" }),
-    vatPct: createDecimalRule(format, { max: MAX_RATE_PCT, emptyValue: "0" }),
+    vatPct: createVatRule(format),
   });
 }
 

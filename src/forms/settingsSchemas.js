@@ -1,13 +1,10 @@
 import { z } from "zod";
-import { MAX_RATE_PCT, MAX_TEXT_LENGTH } from "../domain/limits";
-import { createDecimalRule, createIntegerRule, createTextRule } from "./fieldRules";
+import { MAX_TEXT_LENGTH } from "../domain/limits";
+import { createIntegerRule, createTextRule } from "./fieldRules";
+import { createVatRule } from "./quoteSchemas";
 
 const MAX_VALIDITY_DAYS = 3650;
 const MAX_QUOTE_SEQUENCE = 999999999;
-
-function createVatRule(format) {
-  return createDecimalRule(format, { max: MAX_RATE_PCT, emptyValue: "0" });
-}
 
 function createHeaderRules(format) {
   return {
@@ -49,7 +46,7 @@ export function createQuoteDefaultsSchema(format, minQuoteSeq) {
   });
 }
 
-export function createTermsSchema(format) {
+export function createDefaultTermsSchema(format) {
   return z.object({
     defaultTerms: createTextRule(format, { maxLength: MAX_TEXT_LENGTH }),
     bankDetails: createTextRule(format, { maxLength: MAX_TEXT_LENGTH }),

@@ -12,6 +12,7 @@ import { quoteRoutes } from "../screens/quotes/routes";
 import { settingsRoutes } from "../screens/settings/routes";
 import { setupRoutes } from "../screens/setup/routes";
 import { useSettings } from "../state/appContext";
+import { getRecordId } from "../state/recordRoutes";
 
 const Stack = createNativeStackNavigator();
 
@@ -37,7 +38,12 @@ export function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {Object.entries(isSetUp ? MAIN_ROUTES : setupRoutes).map(([name, getComponent]) => (
-        <Stack.Screen key={name} name={name} getComponent={getComponent} />
+        <Stack.Screen
+          key={name}
+          name={name}
+          getComponent={getComponent}
+          getId={({ params }) => getRecordId(name, params)}
+        />
       ))}
     </Stack.Navigator>
   );

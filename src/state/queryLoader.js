@@ -26,5 +26,5 @@ export function createQueryLoader(load, onSettled) {
     isCancelled = true;
   }
 
-  return { request, cancel };
+  return { request, cancel, isLoading: () => isRunning };
 }

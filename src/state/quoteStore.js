@@ -1,7 +1,7 @@
 import { createStore } from "zustand";
 import { getQuoteDetails, saveLineEdit } from "../db/quoteEditing";
 import { reorderQuoteLines } from "../db/quoteLines";
-import { groupLinesBySection, summarizeLines } from "../domain/quoteTotals";
+import { groupLinesBySection, isUnpricedLine, summarizeLines } from "../domain/quoteTotals";
 import { createQueryLoader } from "./queryLoader";
 import { subscribeToWrites } from "./subscribeToWrites";
 
@@ -58,10 +58,10 @@ function applyDetails(state, details) {
 function applyLineEdit(state, { line, quote }) {
   const sectionId = state.sectionIdsByLineId[line.id];
   const difference = summarizeLines([line]).subtotal.minus(summarizeLines([state.linesById[line.id]]).subtotal);
-  const { [line.id]: savedPrice, ...typedPrices } = state.typedPrices;
+  const { [line.id]: savedPrice, ...otherTypedPrices } = state.typedPrices;
   return {
     quote,
-    typedPrices,
+    typedPrices: isUnpricedLine(line) ? state.typedPrices : otherTypedPrices,
     linesById: { ...state.linesById, [line.id]: line },
     sectionSubtotals: sectionId
       ? { ...state.sectionSubtotals, [sectionId]: state.sectionSubtotals[sectionId].plus(difference) }
@@ -83,7 +83,8 @@ export function createQuoteStore(db, quoteId) {
   function connect(navigation) {
     loader.request();
     return subscribeToWrites(db, navigation, () => {
-      if (!isLineEditCommitting) loader.request();
+      // A load in progress may have read the quote before the edit, and would overwrite its total.
+      if (!isLineEditCommitting || loader.isLoading()) loader.request();
       isLineEditCommitting = false;
     });
   }

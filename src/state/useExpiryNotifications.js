@@ -1,11 +1,12 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import useLatestCallback from "use-latest-callback";
 import { reconcileExpiryNotifications } from "../actions/expiryNotifications";
 import { useApp } from "./appContext";
+import { openRecord } from "./recordRoutes";
 import { useForeground } from "./useForeground";
 
-// The quote editor writes on every keystroke, and a reconciliation makes several native calls.
+// Writes come in bursts, and a reconciliation makes several native calls.
 const DEBOUNCE_MS = 300;
 
 /**
@@ -39,7 +40,7 @@ export function useExpiryNotifications() {
   }, [db, reconcile]);
 
   useEffect(() => {
-    const openQuote = (quoteId) => navigation.dispatch(StackActions.push("QuoteEditor", { quoteId }));
+    const openQuote = (quoteId) => openRecord(navigation, "QuoteEditor", { quoteId });
     return services.notifications.subscribeToTaps(openQuote);
   }, [services, navigation]);
 }

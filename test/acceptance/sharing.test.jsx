@@ -4,13 +4,14 @@ import { markSent } from "../../src/actions/sendQuote";
 import { updateCustomer } from "../../src/db/customers";
 import { createRevision } from "../../src/db/quoteLifecycle";
 import { getQuote } from "../../src/db/quotes";
+import { updateSettings } from "../../src/db/settings";
 import { createTestApp } from "../support/createTestApp";
 import { getDocumentText } from "../support/documentText";
 import { CHECK_5_PRICING } from "../support/quoteEditor";
 import { createDraftFixture, GLASS_LINE } from "../support/quoteFixtures";
 import { openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { doubleTap, tap, waitUntilIdle } from "../support/user";
+import { doubleTap, fillIn, tap, waitUntilIdle } from "../support/user";
 
 const isAndroid = Platform.OS === "android";
 const EXPECTED_MESSAGE =
@@ -39,6 +40,14 @@ describe("the preview", () => {
     await openPreview({ lines: [{ ...GLASS_LINE, unitPrice: null }] });
     expect(screen.getByText("Give every line a price first.")).toBeOnTheScreen();
     expect(screen.queryByText("Share to WhatsApp")).toBeNull();
+  });
+
+  test("of a draft without a company name leads to the company header", async () => {
+    await openPreview({ arrange: ({ db }) => updateSettings(db, { companyName: "" }) });
+    await tap("Add your company");
+    await fillIn("Company name", "Hill Glass");
+    await tap("Save");
+    expect(getPreviewHtml().includes("Hill Glass")).toBe(true);
   });
 
   test("warns about a superseded revision", async () => {

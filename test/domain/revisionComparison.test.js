@@ -33,6 +33,20 @@ test("a line with a new lineageId is added", () => {
   expect(compareWith({ lines: [GLASS, RAIL, handle] }).addedLines).toEqual([handle]);
 });
 
+test("a line with other dimensions and the same quantity is changed", () => {
+  const createRevision = (dimensions) => ({
+    ...ORIGINAL,
+    lines: [{ ...GLASS, measurementSource: { measurement: { shape: "rectangle", dimensions } } }],
+  });
+
+  const { changedLines } = compareRevisions(
+    createRevision({ a: "120", b: "250" }),
+    createRevision({ a: "250", b: "120" }),
+  );
+
+  expect(changedLines).toMatchObject([{ fields: ["measurement"] }]);
+});
+
 test("a line whose lineageId is gone is removed", () => {
   expect(compareWith({ lines: [GLASS] }).removedLines).toEqual([RAIL]);
 });

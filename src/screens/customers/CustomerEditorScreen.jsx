@@ -8,6 +8,7 @@ import { createCustomer, getCustomer, updateCustomer } from "../../db/customers"
 import { createCustomerSchema } from "../../forms/customerSchema";
 import { useValidatedForm } from "../../forms/useValidatedForm";
 import { useApp } from "../../state/appContext";
+import { openRecord } from "../../state/recordRoutes";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { DuplicatePhoneBanner } from "./DuplicatePhoneBanner";
 
@@ -40,7 +41,7 @@ function CustomerForm({ customer: { id, name, phone, address, note } }) {
             phone={typedPhone}
             excludedId={id}
             actionLabel={t("customer.openExisting")}
-            onSelect={(existing) => navigation.push("Customer", { customerId: existing.id })}
+            onSelect={(existing) => openRecord(navigation, "Customer", { customerId: existing.id })}
           />
         )}
         <FormField form={form} name="address" label={t("customer.address")} type="multiline" />

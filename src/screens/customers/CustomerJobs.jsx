@@ -6,6 +6,7 @@ import { QueryState } from "../../components/QueryState";
 import { Section } from "../../components/Section";
 import { listJobs } from "../../db/jobs";
 import { useFormat } from "../../state/appContext";
+import { openRecord } from "../../state/recordRoutes";
 import { usePagedQuery } from "../../state/usePagedQuery";
 import { JobRow } from "../jobs/JobRow";
 
@@ -21,7 +22,12 @@ export function CustomerJobs({ customerId }) {
       {query.rows.length > 0 ? (
         <CardList>
           {query.rows.map((job) => (
-            <JobRow key={job.id} job={job} hasChevron onPress={() => navigation.navigate("Job", { jobId: job.id })} />
+            <JobRow
+              key={job.id}
+              job={job}
+              hasChevron
+              onPress={() => openRecord(navigation, "Job", { jobId: job.id })}
+            />
           ))}
           {query.hasMore && <Button variant="plain" label={t("common.showMore")} onPress={query.loadMore} />}
         </CardList>

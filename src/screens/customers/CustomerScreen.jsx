@@ -10,6 +10,7 @@ import { useShowModal } from "../../components/modals/ModalProvider";
 import { PendingScreen, Screen } from "../../components/Screen";
 import { getCustomer } from "../../db/customers";
 import { useApp } from "../../state/appContext";
+import { openRecord } from "../../state/recordRoutes";
 import { useAction } from "../../state/useAction";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { JobEditorModal } from "../jobs/JobEditorModal";
@@ -29,12 +30,12 @@ function CustomerCard({ customer }) {
 
   const openEditor = () => navigation.navigate("CustomerEditor", { customerId });
   const [addQuote] = useAction(async () => {
-    navigation.navigate("QuoteEditor", { quoteId: await startQuote(app, { customerId }) });
+    openRecord(navigation, "QuoteEditor", { quoteId: await startQuote(app, { customerId }) });
   });
 
   async function addJob() {
     const jobId = await showModal(JobEditorModal, { customerId });
-    if (jobId) navigation.navigate("Job", { jobId });
+    if (jobId) openRecord(navigation, "Job", { jobId });
   }
 
   function showActions() {

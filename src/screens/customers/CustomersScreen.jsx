@@ -10,6 +10,7 @@ import { Screen } from "../../components/Screen";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { hasArchivedCustomers, listCustomers } from "../../db/customers";
 import { useFormat } from "../../state/appContext";
+import { openRecord } from "../../state/recordRoutes";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { usePagedQuery } from "../../state/usePagedQuery";
 import { spacing } from "../../theme/tokens";
@@ -66,7 +67,7 @@ export function CustomersScreen({ navigation }) {
           <CustomerRow
             customer={customer}
             hasChevron
-            onPress={() => navigation.navigate("Customer", { customerId: customer.id })}
+            onPress={() => openRecord(navigation, "Customer", { customerId: customer.id })}
           />
         )}
       />

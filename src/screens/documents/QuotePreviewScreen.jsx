@@ -4,18 +4,19 @@ import { Header } from "../../components/Header";
 import { QuoteStatusChip } from "../../components/QuoteStatusChip";
 import { getQuote } from "../../db/quotes";
 import { formatQuoteNumber } from "../../domain/quoteNumber";
-import { useFormat } from "../../state/appContext";
+import { useFormat, useSettings } from "../../state/appContext";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { useLayout } from "../../theme/useLayout";
 import { DocumentScreen } from "./DocumentScreen";
 import { useDocumentQuery } from "./useDocumentQuery";
 import { useQuoteSharing } from "./useQuoteSharing";
 
-export function QuotePreviewScreen({ route }) {
+export function QuotePreviewScreen({ navigation, route }) {
   const { quoteId } = route.params;
   const { t } = useFormat();
   const { isNarrow } = useLayout();
   const { data: quote } = useDatabaseQuery(getQuote, quoteId);
+  const hasCompanyName = useSettings((settings) => settings.companyName !== "");
   const query = useDocumentQuery(createQuoteDocument, quoteId);
   const { sendToWhatsApp, shareElsewhere } = useQuoteSharing(quoteId);
 
@@ -27,6 +28,12 @@ export function QuotePreviewScreen({ route }) {
   return (
     <DocumentScreen header={header} query={query} onSendToWhatsApp={sendToWhatsApp} onShareElsewhere={shareElsewhere}>
       {quote?.superseded && <Banner tone="warning" message={t("sharing.superseded")} />}
+      {quote?.status === "draft" && !hasCompanyName && (
+        <Banner
+          message={t("sharing.noCompanyName")}
+          actions={[{ label: t("company.addName"), onPress: () => navigation.navigate("CompanySettings") }]}
+        />
+      )}
       {query.data?.hasMissingImage && <Banner tone="warning" message={t("sharing.missingImage")} />}
     </DocumentScreen>
   );

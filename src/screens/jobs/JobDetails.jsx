@@ -4,14 +4,14 @@ import { CardList } from "../../components/Card";
 import { Avatar } from "../../components/IconTile";
 import { Row } from "../../components/Row";
 import { useFormat } from "../../state/appContext";
+import { openRecord } from "../../state/recordRoutes";
 import { spacing } from "../../theme/tokens";
 import { DetailLine } from "../customers/DetailLine";
 
 export function JobDetails({ job }) {
   const { t } = useFormat();
   const navigation = useNavigation();
-  // `pop` returns to a customer card that is already open, so that card and job do not stack up without end.
-  const openCustomer = () => navigation.navigate("Customer", { customerId: job.customerId }, { pop: true });
+  const openCustomer = () => openRecord(navigation, "Customer", { customerId: job.customerId });
 
   return (
     <CardList>

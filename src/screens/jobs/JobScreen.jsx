@@ -10,6 +10,7 @@ import { getJob } from "../../db/jobs";
 import { createDraft } from "../../db/quotes";
 import { getJobTitle } from "../../i18n/jobText";
 import { useApp } from "../../state/appContext";
+import { openRecord } from "../../state/recordRoutes";
 import { useAction } from "../../state/useAction";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { JobMeasurements } from "../measurements/JobMeasurements";
@@ -32,7 +33,7 @@ function JobOverview({ job }) {
   const openEditor = () => showModal(JobEditorModal, { jobId });
   const openWorkshopSheet = () => navigation.navigate("WorkshopSheet", { jobId });
   const [addQuote] = useAction(async () => {
-    navigation.navigate("QuoteEditor", { quoteId: await createDraft(db, { customerId, jobId }) });
+    openRecord(navigation, "QuoteEditor", { quoteId: await createDraft(db, { customerId, jobId }) });
   });
 
   function showActions() {

@@ -72,7 +72,7 @@ export function useEditorActions(quoteId) {
       if (!draftId) return;
       allowLeaving();
       if (quoteId) navigation.goBack();
-      else navigation.replace("QuoteEditor", { quoteId: draftId });
+      else navigation.popTo("QuoteEditor", { quoteId: draftId });
     }),
     annotatePhoto: withValidMeasurement(async (measurement) => {
       if (!(await saveInJob(measurement))) return;

@@ -5,6 +5,7 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { getJobTitle } from "../../i18n/jobText";
 import { useFormat } from "../../state/appContext";
+import { openRecord } from "../../state/recordRoutes";
 import { sizes, spacing } from "../../theme/tokens";
 
 /** The heading above one job's measurements, which opens the job. `measurement` is a row of `listMeasurements`. */
@@ -23,7 +24,7 @@ export function JobGroupHeader({ measurement }) {
     );
   }
   return (
-    <Touchable onPress={() => navigation.navigate("Job", { jobId })} style={styles.header}>
+    <Touchable onPress={() => openRecord(navigation, "Job", { jobId })} style={styles.header}>
       <View style={styles.text}>
         <Text variant="row" numberOfLines={2}>
           {getJobTitle({ title, reference, createdAt }, format)}

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { requireMeasurement } from "../../actions/measurements";
 import { useApp } from "../../state/appContext";
+import { openRecord } from "../../state/recordRoutes";
 import { useAction } from "../../state/useAction";
 import { useMeasurementPricing } from "./useMeasurementPricing";
 
@@ -15,7 +16,7 @@ export function useAddToQuote() {
 
   const [addToQuote] = useAction(async ({ measurementId, quoteId }) => {
     const draftId = await priceMeasurement(await requireMeasurement(db, measurementId), quoteId);
-    if (draftId && !quoteId) navigation.navigate("QuoteEditor", { quoteId: draftId });
+    if (draftId && !quoteId) openRecord(navigation, "QuoteEditor", { quoteId: draftId });
     return draftId;
   });
   return addToQuote;

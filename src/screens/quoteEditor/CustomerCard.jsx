@@ -4,10 +4,10 @@ import { Avatar } from "../../components/IconTile";
 import { useShowMenu } from "../../components/modals/MenuModal";
 import { useShowModal } from "../../components/modals/ModalProvider";
 import { Row } from "../../components/Row";
-import { moveDraftToCustomer } from "../../db/quoteEditing";
-import { updateDraft } from "../../db/quotes";
+import { moveDraftToCustomer, moveDraftToJob } from "../../db/quoteEditing";
 import { getJobTitle } from "../../i18n/jobText";
 import { useApp } from "../../state/appContext";
+import { isJobOpen, openRecord } from "../../state/recordRoutes";
 import { useAction } from "../../state/useAction";
 import { CustomerPickerModal } from "../customers/CustomerPickerModal";
 import { JobEditorModal } from "../jobs/JobEditorModal";
@@ -18,8 +18,8 @@ function describeJob(job, format) {
   const { t } = format;
   const parts = [
     getJobTitle(job, format),
-    job.measurementCount > 0 && t("quoteEditor.measurementCount", { count: job.measurementCount }),
-    job.photoCount > 0 && t("quoteEditor.photoCount", { count: job.photoCount }),
+    job.measurementCount > 0 && t("job.measurementCount", { count: job.measurementCount }),
+    job.photoCount > 0 && t("job.photoCount", { count: job.photoCount }),
   ];
   return parts.filter(Boolean).join(" · ");
 }
@@ -37,7 +37,7 @@ export function CustomerCard() {
 
   const [changeJob] = useAction(async () => {
     const pickedJobId = await showModal(JobPickerModal, { customerId });
-    if (pickedJobId) await updateDraft(db, quoteId, { jobId: pickedJobId });
+    if (pickedJobId) await moveDraftToJob(db, quoteId, pickedJobId, { shouldKeepJob: isJobOpen(navigation, jobId) });
   });
 
   function changeCustomer() {
@@ -53,12 +53,12 @@ export function CustomerCard() {
         icon: "briefcase-outline",
         label: t("quoteEditor.openJob"),
         subtitle: t("quoteEditor.openJobHint"),
-        onPress: () => navigation.navigate("Job", { jobId }),
+        onPress: () => openRecord(navigation, "Job", { jobId }),
       },
       {
         icon: "person-outline",
         label: t("quoteEditor.openCustomer"),
-        onPress: () => navigation.navigate("Customer", { customerId }),
+        onPress: () => openRecord(navigation, "Customer", { customerId }),
       },
       isDraft &&
         job && {

@@ -11,6 +11,7 @@ import { QuotePhotosModal } from "../photos/QuotePhotosModal";
 import { DocumentOptionsModal } from "./DocumentOptionsModal";
 import { useIsDraft, useQuoteFields, useQuoteState, useQuoteStore } from "./quoteContext";
 import { TermsModal } from "./TermsModal";
+import { useShowQuoteModal } from "./useShowQuoteModal";
 
 function describeDocument({ isSummary, hasSignature, documentLanguage }, t) {
   const parts = [
@@ -38,6 +39,7 @@ export function DetailsCard() {
   const { db, format, services } = useApp();
   const { t } = format;
   const showModal = useShowModal();
+  const showQuoteModal = useShowQuoteModal();
   const store = useQuoteStore();
   const { quoteId } = store;
   const isDraft = useIsDraft();
@@ -63,13 +65,13 @@ export function DetailsCard() {
         icon="document-text-outline"
         title={t("quoteEditor.termsAndDeposit")}
         subtitle={quote.terms || t("quoteEditor.noTerms")}
-        onPress={() => showModal(TermsModal, { quote: store.getState().quote })}
+        onPress={() => showQuoteModal(TermsModal, (state) => ({ quote: state.quote }))}
       />
       {isDraft && quote.jobId && (
         <DetailRow
           icon="images-outline"
           title={t("quoteEditor.photos")}
-          subtitle={photoCount > 0 ? t("quoteEditor.photoCount", { count: photoCount }) : t("quoteEditor.noPhotos")}
+          subtitle={photoCount > 0 ? t("job.photoCount", { count: photoCount }) : t("quoteEditor.noPhotos")}
           onPress={() => showModal(QuotePhotosModal, { quoteId, jobId: quote.jobId })}
         />
       )}

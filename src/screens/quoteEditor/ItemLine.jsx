@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { Chip } from "../../components/Chip";
-import { useShowModal } from "../../components/modals/ModalProvider";
 import { Text } from "../../components/Text";
 import { getLineUpdate } from "../../domain/measurementLines";
 import { canReviseQuote } from "../../domain/quoteStatus";
@@ -16,6 +15,7 @@ import { InlinePrice } from "./InlinePrice";
 import { LineButton } from "./LineButton";
 import { LineEditorModal } from "./LineEditorModal";
 import { useQuoteState, useQuoteStore } from "./quoteContext";
+import { useShowQuoteModal } from "./useShowQuoteModal";
 
 function describeCalculation(line, { t, formatQuantity, formatAmount, formatPercent }) {
   const quantity = formatQuantity(line.quantity, line.unit);
@@ -60,7 +60,7 @@ function AcceptOptionButton({ line }) {
 export function ItemLine({ line, isDraft }) {
   const format = useFormat();
   const { t } = format;
-  const showModal = useShowModal();
+  const showQuoteModal = useShowQuoteModal();
   const store = useQuoteStore();
   const measurement = useQuoteState((state) => state.measurementsById[line.measurementId]);
   const canRevise = useQuoteState(({ quote }) => quote !== null && canReviseQuote(quote));
@@ -69,6 +69,8 @@ export function ItemLine({ line, isDraft }) {
   const update = isDraft ? getLineUpdate(line, measurement) : null;
   const billedMinimum = describeBilledMinimum(line, format);
   const pricedColor = line.isOptional ? "textSecondary" : "text";
+  const openLineEditor = () =>
+    showQuoteModal(LineEditorModal, ({ linesById }) => ({ store, line: linesById[line.id] }));
 
   return (
     <>
@@ -76,7 +78,7 @@ export function ItemLine({ line, isDraft }) {
         title={line.description}
         amount={isUnpriced ? t("quoteEditor.noPrice") : format.formatAmount(calculateLineTotal(line))}
         amountColor={isUnpriced ? "warning" : pricedColor}
-        onPress={isDraft ? () => showModal(LineEditorModal, { store, line }) : undefined}
+        onPress={isDraft ? openLineEditor : undefined}
       >
         <Text variant="secondary">{describeCalculation(line, format)}</Text>
         {line.measurementSource && (

@@ -5,6 +5,7 @@ import { Text } from "../../components/Text";
 import { deleteQuoteLine } from "../../db/quoteLines";
 import { isSection } from "../../domain/quoteTotals";
 import { useApp } from "../../state/appContext";
+import { showErrorToast } from "../../state/toasts";
 import { useAction } from "../../state/useAction";
 
 /** Moves or removes a stored line. The move buttons do what dragging does. */
@@ -14,7 +15,8 @@ export function LineActions({ store, line, onRemoved }) {
   const confirm = useConfirm();
   const index = useStore(store, (state) => state.lineIds.indexOf(line.id));
   const lineCount = useStore(store, (state) => state.lineIds.length);
-  const [moveLine] = useAction((offset) => store.moveLine(line.id, offset));
+  // Not useAction: repeated taps are how a line moves far, and its double tap guard would drop them.
+  const moveLine = (offset) => store.moveLine(line.id, offset).catch((error) => showErrorToast(error, t));
   const removeLabel = isSection(line) ? t("quoteEditor.removeSection") : t("quoteEditor.removeLine");
 
   const [removeLine] = useAction(async () => {

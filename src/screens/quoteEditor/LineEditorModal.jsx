@@ -49,6 +49,8 @@ export function LineEditorModal({ store, line, isListPriceMissing = false, onClo
   const { currency } = store.getState().quote;
   const listCurrency = useSettings((settings) => settings.currency);
   const isNew = line.id === undefined;
+  // A free-text line starts with the text that was typed in the item picker.
+  const hasTypedDescription = isNew && !line.priceItemId && line.description !== "";
   const schema = useMemo(() => createLineSchema(format), [format]);
   const form = useValidatedForm(schema, {
     description: line.description,
@@ -84,7 +86,7 @@ export function LineEditorModal({ store, line, isListPriceMissing = false, onClo
       title={isNew ? t("quoteEditor.newLine") : t("quoteEditor.editLine")}
       footer={footer}
       isTall
-      hasUnsavedChanges={form.formState.isDirty}
+      hasUnsavedChanges={form.formState.isDirty || hasTypedDescription}
       onClose={onClose}
     >
       <FormField

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { Banner } from "../../components/Banner";
 import { parseCalendarDate } from "../../domain/calendarDate";
 import { getDisplayStatus } from "../../domain/quoteStatus";
@@ -9,18 +10,23 @@ import { useQuoteFields, useQuoteStore } from "./quoteContext";
 /** Says why a quote is read-only, and offers the next steps that the bottom bar does not. */
 export function LockBanner() {
   const { t, formatDate } = useFormat();
+  const navigation = useNavigation();
   const today = useToday();
   const lifecycle = useQuoteLifecycle(useQuoteStore().quoteId);
-  const quote = useQuoteFields("status", "superseded", "validUntil", "sentAt", "closedAt");
+  const quote = useQuoteFields("status", "superseded", "validUntil", "sentAt", "closedAt", "jobId");
   const status = getDisplayStatus(quote, parseCalendarDate(today));
 
   const revise = { label: t("quoteEditor.newRevision"), onPress: lifecycle.createRevision };
   const markLost = { label: t("lifecycle.markLost"), onPress: lifecycle.markLost };
   const followUp = { label: t("followUp.action"), onPress: lifecycle.sendFollowUp };
+  const workshopSheet = {
+    label: t("workshop.title"),
+    onPress: () => navigation.navigate("WorkshopSheet", { jobId: quote.jobId }),
+  };
   const { date, ...appearance } = {
-    sent: { tone: "info", date: quote.sentAt, actions: [revise, markLost] },
+    sent: { tone: "info", date: quote.sentAt, actions: [followUp, revise, markLost] },
     expired: { tone: "warning", date: quote.validUntil, actions: [followUp, revise, markLost] },
-    approved: { tone: "success", date: quote.closedAt },
+    approved: { tone: "success", date: quote.closedAt, actions: quote.jobId ? [workshopSheet] : [] },
     lost: { tone: "danger", date: quote.closedAt },
     superseded: { tone: "neutral", date: quote.sentAt },
   }[status];

@@ -1,24 +1,25 @@
 import { StyleSheet } from "react-native";
 import { Card } from "../../components/Card";
-import { useShowModal } from "../../components/modals/ModalProvider";
 import { calculateDeposit } from "../../domain/deposit";
 import { calculateTotalsFromSubtotal } from "../../domain/quoteTotals";
 import { useFormat } from "../../state/appContext";
 import { spacing } from "../../theme/tokens";
-import { TotalsRow } from "./TotalsRow";
 import { PricingModal } from "./PricingModal";
 import { useQuoteState } from "./quoteContext";
+import { TotalsRow } from "./TotalsRow";
+import { useShowQuoteModal } from "./useShowQuoteModal";
 
 export function TotalsCard() {
   const { t, formatAmount, formatPercent } = useFormat();
-  const showModal = useShowModal();
+  const showQuoteModal = useShowQuoteModal();
   const quote = useQuoteState((state) => state.quote);
   if (!quote) return null;
 
   const isDraft = quote.status === "draft";
   const totals = calculateTotalsFromSubtotal(quote.subtotal, quote);
   const deposit = calculateDeposit(quote, totals.totalAmount);
-  const editField = (focusedName) => (isDraft ? () => showModal(PricingModal, { quote, focusedName }) : undefined);
+  const openPricing = (focusedName) => showQuoteModal(PricingModal, (state) => ({ quote: state.quote, focusedName }));
+  const getPressHandler = (fieldName) => (isDraft ? () => openPricing(fieldName) : undefined);
   const formatRate = (type, value) => (type === "pct" ? formatPercent(value) : undefined);
 
   return (
@@ -29,26 +30,26 @@ export function TotalsCard() {
         rate={formatPercent(quote.marginPct)}
         note={t("quoteEditor.marginNote")}
         amount={formatAmount(totals.marginAmount)}
-        onPress={editField("marginPct")}
+        onPress={getPressHandler("marginPct")}
       />
       <TotalsRow
         label={t("quoteEditor.discount")}
         rate={formatRate(quote.discountType, quote.discountValue)}
         amount={formatAmount(totals.discountAmount.neg())}
-        onPress={editField("discountValue")}
+        onPress={getPressHandler("discountValue")}
       />
       <TotalsRow
         label={t("quoteEditor.delivery")}
         rate={isDraft && quote.deliveryAmount === "0" ? t("common.add") : undefined}
         amount={formatAmount(quote.deliveryAmount)}
-        onPress={editField("deliveryAmount")}
+        onPress={getPressHandler("deliveryAmount")}
       />
       <TotalsRow label={t("quoteEditor.net")} amount={formatAmount(totals.netAmount)} />
       <TotalsRow
         label={t("quoteEditor.vat")}
         rate={formatPercent(quote.vatPct)}
         amount={formatAmount(totals.vatAmount)}
-        onPress={editField("vatPct")}
+        onPress={getPressHandler("vatPct")}
       />
       {deposit && (
         <>

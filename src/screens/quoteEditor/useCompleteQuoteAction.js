@@ -1,6 +1,5 @@
-import { getQuote } from "../../db/quotes";
-import { AppError } from "../../domain/appError";
-import { isQuoteComplete, isUnpricedLine } from "../../domain/quoteTotals";
+import { requireQuote } from "../../db/quotes";
+import { assertQuoteComplete, isUnpricedLine } from "../../domain/quoteTotals";
 import { useApp } from "../../state/appContext";
 import { useAction } from "../../state/useAction";
 import { useQuoteStore, useScrollToLine } from "./quoteContext";
@@ -15,13 +14,11 @@ export function useCompleteQuoteAction(action) {
 
   return useAction(async () => {
     await saveTypedPrices();
-    // The read is queued behind any write in progress.
-    if (isQuoteComplete(await getQuote(db, store.quoteId))) return action();
-
     const { lineIds, linesById } = store.getState();
     const unpricedLineId = lineIds.find((lineId) => isUnpricedLine(linesById[lineId]));
-    if (!unpricedLineId) throw new AppError("quoteErrors.noLines");
-    scrollToLine(unpricedLineId);
-    throw new AppError("quoteErrors.missingPrice");
+    if (unpricedLineId) scrollToLine(unpricedLineId);
+    // The read is queued behind any write in progress.
+    assertQuoteComplete(await requireQuote(db, store.quoteId));
+    return action();
   });
 }

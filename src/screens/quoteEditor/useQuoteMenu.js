@@ -63,7 +63,11 @@ export function useQuoteMenu() {
         label: t("quoteEditor.newRevision"),
         onPress: lifecycle.createRevision,
       },
-      { icon: "logo-whatsapp", label: t("quoteEditor.sendAgain"), onPress: sharing.sendToWhatsApp },
+      !quote.superseded && {
+        icon: "logo-whatsapp",
+        label: t("quoteEditor.sendAgain"),
+        onPress: sharing.sendToWhatsApp,
+      },
     ];
   }
 
@@ -72,7 +76,8 @@ export function useQuoteMenu() {
     const isDraft = quote.status === "draft";
     const items = [
       ...(isDraft ? listDraftItems() : listLockedItems(quote)),
-      { icon: "share-outline", label: t("sharing.elsewhere"), onPress: shareElsewhere },
+      // A superseded quote has outdated prices, so it is shared only from its preview, which warns about that.
+      !quote.superseded && { icon: "share-outline", label: t("sharing.elsewhere"), onPress: shareElsewhere },
       (quote.revision > 1 || quote.superseded) && {
         icon: "time-outline",
         label: t("revisions.title"),

@@ -1,4 +1,5 @@
 import { calculateLineTotal, isSection } from "../../domain/quoteTotals";
+import { describeLineSource } from "../../i18n/measurementText";
 
 function formatPrice({ unitPrice }, format) {
   return unitPrice === null ? format.t("comparison.noPrice") : format.formatAmount(unitPrice);
@@ -10,6 +11,7 @@ function formatPortion(type, value, format) {
 
 const LINE_FORMATTERS = {
   description: (line) => line.description,
+  measurement: (line, format) => describeLineSource(line.measurementSource, format),
   quantity: (line, format) => format.formatQuantity(line.quantity, line.unit),
   unitPrice: formatPrice,
   wastePct: (line, format) => format.formatPercent(line.wastePct),

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { startQuote } from "../../actions/startQuote";
 import { useShowModal } from "../../components/modals/ModalProvider";
 import { useApp } from "../../state/appContext";
+import { openRecord } from "../../state/recordRoutes";
 import { CustomerPickerModal } from "../customers/CustomerPickerModal";
 
 /** Returns a function that asks for a customer, creates a draft for them and opens it. */
@@ -15,6 +16,6 @@ export function useNewQuote() {
       title: app.format.t("quotes.newTitle"),
       onSelect: (selection) => startQuote(app, selection),
     });
-    if (quoteId) navigation.navigate("QuoteEditor", { quoteId });
+    if (quoteId) openRecord(navigation, "QuoteEditor", { quoteId });
   };
 }

@@ -6,6 +6,7 @@ import { closeQuote, createRevision, deleteDraft, listPriceDifferences, listRevi
 import { requireQuote } from "../../db/quotes";
 import { formatQuoteNumber } from "../../domain/quoteNumber";
 import { useApp } from "../../state/appContext";
+import { isJobOpen } from "../../state/recordRoutes";
 import { showToast } from "../../state/toasts";
 import { useAction } from "../../state/useAction";
 import { CustomerPickerModal } from "../customers/CustomerPickerModal";
@@ -22,8 +23,9 @@ export function useQuoteLifecycle(quoteId) {
   const showModal = useShowModal();
   const confirm = useConfirm();
 
+  /** `popTo` returns to that quote's editor if it is in the stack, and otherwise replaces this one. */
   function openQuote(id) {
-    navigation.replace("QuoteEditor", { quoteId: id });
+    navigation.popTo("QuoteEditor", { quoteId: id });
   }
 
   async function openNewDraft(id) {
@@ -85,7 +87,7 @@ export function useQuoteLifecycle(quoteId) {
       confirmLabel: t("lifecycle.delete"),
     });
     if (!isConfirmed) return;
-    const previousRevisionId = await deleteDraft(db, quoteId);
+    const previousRevisionId = await deleteDraft(db, quoteId, { shouldKeepJob: isJobOpen(navigation, draft.jobId) });
     showToast(t("lifecycle.deleted"));
     if (previousRevisionId) openQuote(previousRevisionId);
     else navigation.goBack();

@@ -4,10 +4,11 @@ import { Card, CardList, Divider } from "../../components/Card";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Section } from "../../components/Section";
 import { Text } from "../../components/Text";
+import { OUTCOMES } from "../../domain/quoteResults";
 import { useFormat } from "../../state/appContext";
 import { spacing } from "../../theme/tokens";
 import { OutcomeRows } from "./OutcomeRows";
-import { OUTCOMES, ResultsChart } from "./ResultsChart";
+import { ResultsChart } from "./ResultsChart";
 
 function WinRateCard({ result: { winRatePct, approved, lost } }) {
   const { t, formatPercent } = useFormat();

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Line, Rect } from "react-native-svg";
 import { Text } from "../../components/Text";
+import { OUTCOMES } from "../../domain/quoteResults";
 import { useFormat } from "../../state/appContext";
 import { chartColors } from "../../theme/chartColors";
 import { spacing } from "../../theme/tokens";
@@ -11,9 +12,6 @@ const GRID_LINE_OFFSETS = [0.5, CHART_HEIGHT / 2, CHART_HEIGHT - 0.5];
 const BAR_WIDTH_RATIO = 0.56;
 const SEGMENT_GAP = 1.5;
 const MAX_LABEL_COUNT = 6;
-
-/** The stacking order, from the bottom of a bar. */
-export const OUTCOMES = ["approved", "lost", "pending"];
 
 function layoutSegments(month, maxAmount) {
   let top = CHART_HEIGHT;

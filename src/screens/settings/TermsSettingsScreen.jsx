@@ -2,7 +2,7 @@ import { Card } from "../../components/Card";
 import { FormField } from "../../components/fields/FormField";
 import { FormScreen } from "../../components/FormScreen";
 import { updateSettings } from "../../db/settings";
-import { createTermsSchema } from "../../forms/settingsSchemas";
+import { createDefaultTermsSchema } from "../../forms/settingsSchemas";
 import { useValidatedForm } from "../../forms/useValidatedForm";
 import { useApp, useSettings } from "../../state/appContext";
 
@@ -10,7 +10,7 @@ export function TermsSettingsScreen() {
   const { db, format } = useApp();
   const { t } = format;
   const { defaultTerms, bankDetails } = useSettings();
-  const form = useValidatedForm(createTermsSchema(format), { defaultTerms, bankDetails });
+  const form = useValidatedForm(createDefaultTermsSchema(format), { defaultTerms, bankDetails });
 
   return (
     <FormScreen title={t("settings.termsTitle")} form={form} onSave={(values) => updateSettings(db, values)}>
