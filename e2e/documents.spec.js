@@ -26,7 +26,7 @@ test("the PDF prints prices with waste and margin inside, and neither cost, wast
   expect(text).not.toMatch(/cost|waste|margin|10%|20%|1,000\.00|9,900\.00|350\.00|14,205\.00|2,841\.00/i);
 });
 
-test("Turkish letters and the lira sign survive", async ({ page }) => {
+test("Turkish letters and the lira sign are printed", async ({ page }) => {
   expect((await printSample(page, turkish)).text).toContain("Işıklı küpeşte ĞİŞ ₺");
 });
 

@@ -81,7 +81,7 @@ async function saveAndReopen({ page, press, navigate, ids }, phone = PHONES[0]) 
 }
 
 /** Moves fingers in ten steps. Each of `paths` is `[startPoint, endPoint]`. */
-async function moveFingers(page, paths) {
+async function dispatchTouchPaths(page, paths) {
   const session = await page.context().newCDPSession(page);
   const getTouchPoints = (fraction) =>
     paths.map(([start, end], id) => ({
@@ -114,7 +114,7 @@ test("a label dragged after a pinch keeps its position on the photo", async ({ p
   await addLabel(app, "Sill", 0.5, 0.5);
   const fittedBounds = await findBoundsOnScreen(page, BLUE);
   const { x, y } = await getPhotoPoint(page, 0.5, 0.4);
-  await moveFingers(page, [
+  await dispatchTouchPaths(page, [
     [
       { x: x - 30, y },
       { x: x - 120, y },
@@ -132,7 +132,7 @@ test("a label dragged after a pinch keeps its position on the photo", async ({ p
   const photoBox = await getPhotoBox(page);
   const start = await getPhotoPoint(page, (left + right) / 2, (top + bottom) / 2);
   const end = { x: start.x + 0.08 * photoBox.width * zoom, y: start.y - 0.06 * photoBox.height * zoom };
-  await moveFingers(page, [[start, end]]);
+  await dispatchTouchPaths(page, [[start, end]]);
   await saveAndReopen(app);
 
   await expectPillAt(page, BLUE, 0.58, 0.44);

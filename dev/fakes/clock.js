@@ -1,4 +1,4 @@
-/** A clock that stands still at `initialNow`, or follows the system clock until it is set. */
+/** A clock that is fixed at `initialNow`, or follows the system clock until it is set. */
 export function createFakeClock(initialNow) {
   let now = initialNow;
   return {

@@ -21,13 +21,11 @@ export function createFakeImagePicker(files, createImageBytes, pickUnqueuedImage
   async function pickImage() {
     const image = queue.shift() ?? (await pickUnqueuedImage());
     if (!image) return { status: "cancelled" };
-    return image.status ? image : { status: "picked", uri: await storeImage(image) };
+    return { status: "picked", uri: await storeImage(image) };
   }
 
   return {
     queueImage: (image = {}) => void queue.push(image),
-    /** Queues a literal result, such as `{ status: "denied" }`. */
-    queueResult: (result) => void queue.push(result),
     setCameraDenied(value) {
       isCameraDenied = value;
     },

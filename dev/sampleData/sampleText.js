@@ -1,4 +1,4 @@
-/** The made-up business that the preview shows, in each language. Phone numbers are from unassigned ranges. */
+/** The fictitious business that the preview shows, in each language. Phone numbers are from unassigned ranges. */
 export const SAMPLE_TEXT = {
   en: {
     settings: {

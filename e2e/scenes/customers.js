@@ -23,7 +23,7 @@ async function openJobPicker({ t, press }) {
   await press(t("addToQuote.action"));
 }
 
-const listScenes = [
+const customerListScenes = [
   { name: "list" },
   { name: "listEmpty", data: "setup" },
   { name: "listLoading", faults: { readFault: "stall", readMatch: "FROM customers" } },
@@ -60,7 +60,7 @@ const editorScenes = [
 ];
 
 export const scenes = [
-  ...listScenes.map((scene) => ({ route: "Customers", ...scene })),
+  ...customerListScenes.map((scene) => ({ route: "Customers", ...scene })),
   ...editorScenes.map((scene) => ({ route: "CustomerEditor", ...scene })),
 
   { name: "card", route: getCustomerRoute("main") },

@@ -46,7 +46,7 @@ async function raiseListPrices({ app: { db }, ids, load }) {
 }
 
 const QUOTE_READS = "FROM quotes";
-const openComparison = (ids) => ["RevisionComparison", { quoteId: ids.revisionId }];
+const getComparisonRoute = (ids) => ["RevisionComparison", { quoteId: ids.revisionId }];
 
 /** Describes a scene that chooses the item with the translation key `key` from the menu of a sample quote. */
 function createMenuScene(name, quoteKey, key) {
@@ -86,8 +86,8 @@ export const scenes = [
   { name: "resultsYear", route: "Results", steps: ({ press, t }) => press(t("results.lastMonths", { total: 12 })) },
   { name: "resultsCurrencies", prepare: addEuroQuote, route: "Results", steps: ({ press }) => press("EUR") },
   { name: "resultsEmpty", data: "setup", route: "Results" },
-  { name: "comparison", prepare: addThirdRevision, route: openComparison, height: 1100 },
-  { name: "comparisonUnchanged", prepare: addUnchangedRevision, route: openComparison },
+  { name: "comparison", prepare: addThirdRevision, route: getComparisonRoute, height: 1100 },
+  { name: "comparisonUnchanged", prepare: addUnchangedRevision, route: getComparisonRoute },
   createMenuScene("markApproved", "sent", "lifecycle.approve"),
   createMenuScene("markLost", "sent", "lifecycle.markLost"),
   createMenuScene("deleteDraft", "draft", "lifecycle.delete"),

@@ -4,7 +4,7 @@ async function chooseTradeAndCurrency({ t, press, page }) {
   await page.getByRole("radio", { name: /^TRY/ }).click();
 }
 
-const breakSeeding = ({ app }) =>
+const injectSeedingFailure = ({ app }) =>
   app.db.exec("CREATE TRIGGER failure BEFORE INSERT ON kits BEGIN SELECT RAISE(ABORT, 'injected'); END");
 
 const setupScenes = [
@@ -25,7 +25,7 @@ const setupScenes = [
   { name: "setupCurrencies", steps: ({ t, press }) => press(`${t("settings.currency")}: ${t("common.choose")}`) },
   {
     name: "setupSeedingFailed",
-    prepare: breakSeeding,
+    prepare: injectSeedingFailure,
     async steps(controls) {
       await chooseTradeAndCurrency(controls);
       await controls.press(controls.t("common.save"));

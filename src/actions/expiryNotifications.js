@@ -68,8 +68,11 @@ async function applyExpectedNotifications({ db, services: { notifications, clock
  */
 export function reconcileExpiryNotifications(app) {
   const { notifications } = app.services;
-  const reconcile = () => applyExpectedNotifications(app);
-  const reconciliation = (lastReconciliations.get(notifications) ?? Promise.resolve()).then(reconcile, reconcile);
+  const applyNotifications = () => applyExpectedNotifications(app);
+  const reconciliation = (lastReconciliations.get(notifications) ?? Promise.resolve()).then(
+    applyNotifications,
+    applyNotifications,
+  );
   lastReconciliations.set(notifications, reconciliation);
   return reconciliation;
 }

@@ -16,7 +16,7 @@ export function FormScreen({ title, form, onSave, onSaved, children }) {
   const navigation = useNavigation();
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
-  const [save, isSaving] = useAction(
+  const [saveForm, isSaving] = useAction(
     form.handleSubmit(async (values) => {
       const result = await onSave(values);
       if (result === false) return;
@@ -28,7 +28,7 @@ export function FormScreen({ title, form, onSave, onSaved, children }) {
 
   const footer = (
     <BottomBar>
-      <Button label={t("common.save")} isBusy={isSaving} onPress={save} />
+      <Button label={t("common.save")} isBusy={isSaving} onPress={saveForm} />
     </BottomBar>
   );
   return (

@@ -26,7 +26,7 @@ export function useScrollStyles() {
   return getScrollStyles(useContext(BottomInsetContext));
 }
 
-/** Content above a `footer` that rides on the keyboard. If `isScrollable`, the focused field is kept above both. */
+/** Content above a `footer` that stays above the keyboard. If `isScrollable`, the focused field is kept above both. */
 export function KeyboardLayout({ isScrollable, footer, isFooterFloating, scrollRef, children }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);

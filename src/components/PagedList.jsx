@@ -32,8 +32,8 @@ export function PagedList({ query, renderRow, getGroupKey, renderGroupHeader, ge
   const { rows } = query;
   const scrollStyles = useScrollStyles();
 
-  function isGroupBoundary(row, neighbour) {
-    return neighbour === undefined || getGroupKey?.(row) !== getGroupKey?.(neighbour);
+  function isGroupBoundary(row, adjacentRow) {
+    return adjacentRow === undefined || getGroupKey?.(row) !== getGroupKey?.(adjacentRow);
   }
 
   function renderItem({ item, index }) {

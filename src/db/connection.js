@@ -2,14 +2,14 @@ const MARK_CHANGE_SQL = "UPDATE settings SET firstChangeSinceBackupAt = ? WHERE 
 
 function createQueue() {
   let tail = Promise.resolve();
-  return function enqueue(task) {
+  return function enqueueTask(task) {
     const result = tail.then(task);
     tail = result.catch(() => {});
     return result;
   };
 }
 
-async function rollBack(driver) {
+async function rollBackTransaction(driver) {
   try {
     await driver.exec("ROLLBACK");
   } catch {
@@ -41,7 +41,7 @@ function createTransaction(driver, { createId, getNow }) {
  * Every write is a transaction, and subscribers are called after each one that changed a row.
  */
 export function createConnection({ driver, createId, getNow }) {
-  const enqueue = createQueue();
+  const enqueueTask = createQueue();
   const listeners = new Set();
 
   async function executeTransaction(work, isHousekeeping) {
@@ -53,7 +53,7 @@ export function createConnection({ driver, createId, getNow }) {
       if (transaction.hasChanges && !isHousekeeping) await driver.run(MARK_CHANGE_SQL, [getNow().getTime()]);
       await driver.exec("COMMIT");
     } catch (error) {
-      await rollBack(driver);
+      await rollBackTransaction(driver);
       throw error;
     }
     if (transaction.hasChanges) listeners.forEach((listener) => listener());
@@ -62,11 +62,11 @@ export function createConnection({ driver, createId, getNow }) {
 
   /** A write with `isHousekeeping` is the app's own, and does not count towards the backup reminder. */
   function runInTransaction(work, { isHousekeeping = false } = {}) {
-    return enqueue(() => executeTransaction(work, isHousekeeping));
+    return enqueueTask(() => executeTransaction(work, isHousekeeping));
   }
 
   function getAll(sql, params = []) {
-    return enqueue(() => driver.getAll(sql, params));
+    return enqueueTask(() => driver.getAll(sql, params));
   }
 
   return {
@@ -75,13 +75,13 @@ export function createConnection({ driver, createId, getNow }) {
     getAll,
     getFirst: async (sql, params) => (await getAll(sql, params))[0] ?? null,
     run: (sql, params) => runInTransaction((tx) => tx.run(sql, params)),
-    exec: (sql) => enqueue(() => driver.exec(sql)),
+    exec: (sql) => enqueueTask(() => driver.exec(sql)),
     runInTransaction,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    copyTo: (path) => enqueue(() => driver.copyTo(path)),
-    close: () => enqueue(() => driver.close()),
+    copyTo: (path) => enqueueTask(() => driver.copyTo(path)),
+    close: () => enqueueTask(() => driver.close()),
   };
 }

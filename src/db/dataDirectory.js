@@ -51,7 +51,7 @@ export async function commitStagingDirectory(services, { shouldPreserveCurrentDa
   try {
     await files.move(STAGING_DIRECTORY, DATA_DIRECTORY);
   } catch (error) {
-    // Android copies when a rename fails, and a partial copy would pass for the committed data.
+    // Android copies when a rename fails, and a partial copy would be treated as the committed data.
     await files.remove(DATA_DIRECTORY);
     throw error;
   }

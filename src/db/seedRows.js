@@ -23,7 +23,7 @@ async function insertMissingTemplates(db, tradeCode, templates) {
   await insertRows(db, "shapeTemplates", rows);
 }
 
-// An item of the user's own with the same name and unit stands for the bundled one, so that the list has no duplicate.
+// A user-created item with the same name and unit replaces the bundled one, so that the list has no duplicate.
 async function findItemId(db, { seedKey, name, unit }) {
   const row =
     (await db.getFirst("SELECT id FROM priceItems WHERE seedKey = ?", [seedKey])) ??

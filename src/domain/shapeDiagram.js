@@ -50,19 +50,19 @@ function fitLabels(spans, labels, { width, height, fontSize }) {
 }
 
 /** Returns the centre of each label of one row, as near to its span's centre as its neighbours and the edges allow. */
-function spreadRow(row, width) {
+function layoutLabelRow(row, width) {
   let left = PADDING;
-  const centres = row.map(({ start, end, labelWidth }) => {
-    const centre = Math.max((start + end) / 2, left + labelWidth / 2);
-    left = centre + labelWidth / 2 + LABEL_SPACING;
-    return centre;
+  const centers = row.map(({ start, end, labelWidth }) => {
+    const center = Math.max((start + end) / 2, left + labelWidth / 2);
+    left = center + labelWidth / 2 + LABEL_SPACING;
+    return center;
   });
   let right = width - PADDING;
   for (let index = row.length - 1; index >= 0; index -= 1) {
-    centres[index] = Math.min(centres[index], right - row[index].labelWidth / 2);
-    right = centres[index] - row[index].labelWidth / 2 - LABEL_SPACING;
+    centers[index] = Math.min(centers[index], right - row[index].labelWidth / 2);
+    right = centers[index] - row[index].labelWidth / 2 - LABEL_SPACING;
   }
-  return centres;
+  return centers;
 }
 
 function layoutDimension(span, { spans, box, gap, labelHeight, width }) {
@@ -73,7 +73,7 @@ function layoutDimension(span, { spans, box, gap, labelHeight, width }) {
 
   const row = spans.filter((other) => other.side === side);
   const labelAlong = isHorizontal(span)
-    ? spreadRow(row, width)[row.indexOf(span)]
+    ? layoutLabelRow(row, width)[row.indexOf(span)]
     : Math.min(Math.max((start + end) / 2, box.top + labelHeight / 2), box.bottom - labelHeight / 2);
   const labelAcross = box[side] + direction * (gap + acrossSize / 2);
 

@@ -10,7 +10,7 @@ const CAPTION_GAP = 5;
 const MAX_TEXT_WIDTH = 220;
 
 // Paragraph, unlike Text, falls back to the phone's fonts for a character that Inter lacks.
-function layOutText(text, style, fonts) {
+function layoutText(text, style, fonts) {
   const paragraph = Skia.ParagraphBuilder.Make({ textAlign: TextAlign.Center }, fonts)
     .pushStyle({
       color: Skia.Color(photoColors.foreground),
@@ -46,8 +46,8 @@ function getCenteredRect(width, top, height, scale) {
  * Returns `{ picture, bounds, valueRect }`.
  */
 export function recordPill({ value, caption, color }, scene, fonts) {
-  const valueBlock = layOutText(value, VALUE_STYLE, fonts);
-  const captionBlock = caption ? layOutText(caption, CAPTION_STYLE, fonts) : null;
+  const valueBlock = layoutText(value, VALUE_STYLE, fonts);
+  const captionBlock = caption ? layoutText(caption, CAPTION_STYLE, fonts) : null;
   const top = -valueBlock.height / 2;
   const width = Math.max(valueBlock.width, captionBlock?.width ?? 0);
   const height = valueBlock.height + (captionBlock ? CAPTION_GAP + captionBlock.height : 0);

@@ -96,7 +96,7 @@ export function getVisibleErrors(form, errors) {
   );
 }
 
-/** True if leaving would lose something. Choosing a shape or a template before typing anything is not a loss. */
+/** True if `form` differs from `savedForm`. A shape or a template that is chosen before any input does not count. */
 export function hasUnsavedChanges(form, savedForm) {
   const [current, saved] = [form, savedForm].map((state) => readMeasurementForm(state).measurement);
   const isBlank = ({ dimensions, openings, note }) =>

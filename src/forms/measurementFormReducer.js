@@ -48,7 +48,7 @@ const REDUCERS = {
     const changes = { templateId, suggestedLabel: name, label, shape, unit, hasHeight, wasSubmitted: false };
     return selectFirstEmptyDimension({ ...form, ...changes });
   },
-  forgetTemplate: (form, { templateId }) => (form.templateId === templateId ? { ...form, templateId: null } : form),
+  unlinkTemplate: (form, { templateId }) => (form.templateId === templateId ? { ...form, templateId: null } : form),
   selectUnit: (form, { unit }) => ({ ...form, unit }),
   toggleHeight: (form) => selectFirstEmptyDimension({ ...form, hasHeight: !form.hasHeight, unit: null }),
   addOpening(form) {
@@ -66,7 +66,7 @@ export function reduceMeasurementForm(form, action) {
   return REDUCERS[action.type](form, action);
 }
 
-/** Returns an empty form for the next measurement in a row: same shape and template, next label. */
+/** Returns an empty form for the next consecutive measurement: same shape and template, next label. */
 export function createNextForm({ shape, unit, hasHeight, templateId, label }) {
   const suggestedLabel = getNextLabel(label);
   return createMeasurementForm({ shape, unit, hasHeight, templateId, label: suggestedLabel, suggestedLabel });

@@ -2,11 +2,11 @@ import { createStore } from "zustand";
 import { openDatabase } from "../db/openDatabase";
 import { createSettingsStore } from "./settingsStore";
 
-const OPENING = { status: "opening", db: null, settingsStore: null, error: null };
+const OPENING_STATE = { status: "opening", db: null, settingsStore: null, error: null };
 
 /** Returns the store of the database's `status` ("opening", "open" or "failed"), and the functions that change it. */
 export function createSession(services) {
-  const store = createStore(() => OPENING);
+  const store = createStore(() => OPENING_STATE);
 
   async function open() {
     let db = null;
@@ -22,7 +22,7 @@ export function createSession(services) {
   /** Unmounts every screen, closes the database, awaits `work` and opens the database again, even if `work` fails. */
   async function restart(work) {
     const { db } = store.getState();
-    store.setState(OPENING);
+    store.setState(OPENING_STATE);
     try {
       await db?.close();
       return await work?.();

@@ -6,7 +6,7 @@ import { showErrorToast } from "./toasts";
 export const DOUBLE_TAP_MS = 300;
 
 /**
- * Returns `[run, isRunning]` for the async `action`. `run` ignores a double tap, shows a thrown error to the user,
+ * Returns `[runAction, isRunning]` for the async `action`. `runAction` ignores a double tap, shows a thrown error to the user,
  * and resolves to the action's result, or to undefined if it was ignored or failed.
  */
 export function useAction(action) {
@@ -14,7 +14,7 @@ export function useAction(action) {
   const [isRunning, setIsRunning] = useState(false);
   const nextRunTime = useRef(0);
 
-  async function run(...args) {
+  async function runAction(...args) {
     const startTime = performance.now();
     if (startTime < nextRunTime.current) return undefined;
     nextRunTime.current = Infinity;
@@ -30,5 +30,5 @@ export function useAction(action) {
     }
   }
 
-  return [run, isRunning];
+  return [runAction, isRunning];
 }

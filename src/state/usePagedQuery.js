@@ -6,7 +6,7 @@ const NO_ROWS = [];
 
 /**
  * Reads `listRows(db, { ...filter, after, limit })` a page at a time, where `after` is the last row so far.
- * Returns `{ rows, hasMore, loadMore, filter, error, isLoading, reload }`. `filter` is the one that `rows` answer.
+ * Returns `{ rows, hasMore, loadMore, filter, error, isLoading, reload }`. `filter` is the one that produced `rows`.
  */
 export function usePagedQuery(listRows, filter = {}, pageSize = 30) {
   const { db } = useApp();

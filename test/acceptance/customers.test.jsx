@@ -164,7 +164,7 @@ describe("deleting and archiving", () => {
     expect(await getCustomer(db, customerId)).toMatchObject({ name: NAME, archived: true });
   });
 
-  test("the question names what goes with the customer", async () => {
+  test("the confirmation lists the records that are deleted with the customer", async () => {
     await openCustomer({ arrange: createMeasuredJob });
     await tapMenuItem("Delete customer");
     expect(

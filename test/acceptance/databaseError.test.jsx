@@ -44,7 +44,7 @@ test("a full disk at start is named as the cause", async () => {
   expect(screen.getByRole("heading", { name: "Your phone is full" })).toBeOnTheScreen();
 });
 
-test("trying again opens the app once the cause has gone", async () => {
+test("trying again opens the app once the cause is removed", async () => {
   const app = await createTestApp();
   const { user_version: version } = await app.db.getFirst("PRAGMA user_version");
   await app.db.exec("PRAGMA user_version = 999");

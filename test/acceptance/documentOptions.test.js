@@ -28,7 +28,7 @@ test("quote option summary PDF: the PDF's language is chosen per quote while the
   expect(await sendWithOption("Türkçe")).toContain("Açıklama Miktar Birim fiyat Tutar");
 });
 
-test("the signature option adds a place to sign", async () => {
+test("the signature option adds a signature block", async () => {
   expect(await sendWithOption("Space to sign")).toContain("Name Signature Date");
 });
 

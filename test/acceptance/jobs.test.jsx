@@ -100,7 +100,7 @@ describe("deleting a job", () => {
     await tap("Delete job");
   }
 
-  test("names what goes with it", async () => {
+  test("lists the records that are deleted with it", async () => {
     await openJob();
     await requestDeletion();
     expect(screen.getByText("This also deletes 2 measurements and 1 photo, and cannot be undone.")).toBeOnTheScreen();

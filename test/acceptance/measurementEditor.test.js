@@ -25,7 +25,7 @@ async function openStoredMeasurement() {
   return measurementId;
 }
 
-const listStored = () => listMeasurements(app.db, { limit: 10 });
+const listStoredMeasurements = () => listMeasurements(app.db, { limit: 10 });
 
 test("acceptance check 2: a rectangle of 120 × 250 cm with count 3 shows 9.000 m²", async () => {
   app = await createTestApp();
@@ -59,7 +59,7 @@ describe("an L with legs 300 and 200 and depth 60", () => {
   test("it is saved as a run when Run is chosen", async () => {
     await tap("Run");
     await tap("Save");
-    expect(await listStored()).toMatchObject([{ quantity: "5", unit: "m" }]);
+    expect(await listStoredMeasurements()).toMatchObject([{ quantity: "5", unit: "m" }]);
   });
 });
 
@@ -101,13 +101,13 @@ describe("saving", () => {
     await typeOnKeypad("120");
     await tap("Save");
     expect(screen.getByText("Height is missing.")).toBeOnTheScreen();
-    expect(await listStored()).toEqual([]);
+    expect(await listStoredMeasurements()).toEqual([]);
   });
 
   test("a double tap on Save stores one measurement", async () => {
     await typeFields("120", "250");
     await doubleTap("Save");
-    expect(await listStored()).toHaveLength(1);
+    expect(await listStoredMeasurements()).toHaveLength(1);
   });
 
   test("the label and note are saved with the measurement", async () => {
@@ -117,7 +117,7 @@ describe("saving", () => {
     await fillIn("Note", "Opens to the left");
     await tap("Done");
     await tap("Save");
-    expect(await listStored()).toMatchObject([{ label: "Front", note: "Opens to the left" }]);
+    expect(await listStoredMeasurements()).toMatchObject([{ label: "Front", note: "Opens to the left" }]);
   });
 
   test("Save and next stores a row of windows without leaving", async () => {
@@ -125,7 +125,7 @@ describe("saving", () => {
     await tap("Save and next");
     await typeFields("80", "140");
     await tap("Save");
-    expect((await listStored()).map(({ quantity }) => quantity)).toEqual(["1.12", "3.36"]);
+    expect((await listStoredMeasurements()).map(({ quantity }) => quantity)).toEqual(["1.12", "3.36"]);
   });
 
   test("a full disk is reported and the form keeps its contents", async () => {
@@ -158,7 +158,7 @@ describe("a stored measurement", () => {
     const id = await openStoredMeasurement();
     await typeOnKeypad("100");
     await tap("Save");
-    expect(await listStored()).toMatchObject([{ id, quantity: "7.5" }]);
+    expect(await listStoredMeasurements()).toMatchObject([{ id, quantity: "7.5" }]);
   });
 
   test("Duplicate continues on the copy", async () => {
@@ -167,7 +167,7 @@ describe("a stored measurement", () => {
     await tap("Duplicate");
     await typeOnKeypad("100");
     await tap("Save");
-    expect(await listStored()).toMatchObject([
+    expect(await listStoredMeasurements()).toMatchObject([
       { label: "Front 2", quantity: "7.5" },
       { label: "Front", quantity: "9" },
     ]);
@@ -191,7 +191,7 @@ test("Annotate photo asks for a job and saves the measurement in it", async () =
   await typeFields("120", "250");
   await tap("Annotate photo");
   await tap("Balcony");
-  expect(await listStored()).toMatchObject([{ jobId }]);
+  expect(await listStoredMeasurements()).toMatchObject([{ jobId }]);
 });
 
 describe("templates", () => {
@@ -213,10 +213,10 @@ describe("templates", () => {
     await tap("Corner balcony");
     await typeFields("300", "120", "160");
     await tap("Save");
-    expect(await listStored()).toMatchObject([{ label: "Corner balcony", shape: "L", quantity: "6.72" }]);
+    expect(await listStoredMeasurements()).toMatchObject([{ label: "Corner balcony", shape: "L", quantity: "6.72" }]);
   });
 
-  test("an own template brings its shape back", async () => {
+  test("a user's template sets its shape", async () => {
     await addOwnTemplate();
     await tap("Rectangle");
     await tap("Templates");
@@ -232,6 +232,6 @@ describe("templates", () => {
     await tap("Close");
     await typeFields("200", "300", "150", "60");
     await tap("Save");
-    expect(await listStored()).toMatchObject([{ label: "Bay window", templateId: null }]);
+    expect(await listStoredMeasurements()).toMatchObject([{ label: "Bay window", templateId: null }]);
   });
 });

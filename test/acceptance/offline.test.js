@@ -11,17 +11,17 @@ const originalApis = Object.fromEntries(NETWORK_APIS.map((name) => [name, global
 
 /** Makes every network API throw, as in airplane mode, and returns the mock that records the attempts. */
 function disableNetwork() {
-  const connect = jest.fn(() => {
+  const openConnection = jest.fn(() => {
     throw new Error("Network request failed");
   });
-  for (const name of NETWORK_APIS) globalThis[name] = connect;
-  return connect;
+  for (const name of NETWORK_APIS) globalThis[name] = openConnection;
+  return openConnection;
 }
 
 afterEach(() => Object.assign(globalThis, originalApis));
 
 test("acceptance check 10: with no network, a customer, a measurement and a quote save and the PDF is shared", async () => {
-  const connect = disableNetwork();
+  const openConnection = disableNetwork();
   const app = await createTestApp();
   await createPriceItem(app.db, {
     name: "Glass panel",
@@ -51,5 +51,5 @@ test("acceptance check 10: with no network, a customer, a measurement and a quot
     { target: "shareSheet", fileName: "Quote Q-2026-0001 Park Apartments.pdf" },
   ]);
   expect(getDocumentText(services.printing.documents[0].html)).toContain("Total ₺9,000.00");
-  expect(connect).not.toHaveBeenCalled();
+  expect(openConnection).not.toHaveBeenCalled();
 });

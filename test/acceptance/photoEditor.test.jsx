@@ -1,5 +1,5 @@
 import { Skia } from "@shopify/react-native-skia";
-import { render, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { Profiler } from "react";
 import { createMeasurement } from "../../src/db/measurements";
 import { listPhotoAnnotations } from "../../src/db/photoAnnotations";
@@ -145,7 +145,7 @@ describe("dimension lines", () => {
     expect(getAnnotationPosition("End of line: 360 cm")).toEqual([300, 200]);
   });
 
-  test("resting a finger on an end point deletes nothing", async () => {
+  test("a long press on an end point deletes nothing", async () => {
     await openEditor([WIDTH_LINE]);
     await longPressPhoto(351, 130);
     expect(queryAnnotation("Dimension line: 360 cm")).toBeOnTheScreen();
@@ -203,7 +203,7 @@ describe("without gestures", () => {
     expect(getAnnotationPosition("End of line: 360 cm")).toEqual([351, 142]);
   });
 
-  test("a label that zooming pushes out of view stays within a screen reader's reach", async () => {
+  test("a label that zooming pushes out of view stays accessible to a screen reader", async () => {
     await openEditor([{ ...DOOR_LABEL, x: 0.2 }]);
     await pinchPhoto(195, 260, 4);
     expect(getAnnotationPosition("Label: Door")).toEqual([22, 260]);

@@ -59,7 +59,7 @@ test("quote option optional lines: the PDF prices it after the total", async () 
   expect(await getPreviewText()).toMatch(/₺9,900\.00.*Fitting.*2,100\.00/);
 });
 
-test("quote option optional lines: taking one up makes a revision in which it counts", async () => {
+test("quote option optional lines: accepting one makes a revision in which it counts", async () => {
   const app = await createTestApp();
   await openQuote(app, await createSentFixture(app, { lines: [GLASS_LINE, { ...FITTING_LINE, isOptional: true }] }));
   await tap("Add to the order");

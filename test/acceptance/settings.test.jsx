@@ -9,10 +9,10 @@ import { fillIn, tap } from "../support/user";
 
 async function openSettings({ settings, arrange } = {}) {
   const app = await createTestApp({ settings });
-  const arranged = await arrange?.(app);
+  const arrangeResult = await arrange?.(app);
   const renderedApp = await renderApp(app);
   await tap("Settings");
-  return { ...renderedApp, arranged };
+  return { ...renderedApp, arrangeResult };
 }
 
 test("Settings shows the app's version", async () => {
@@ -128,7 +128,7 @@ describe("changing the currency", () => {
     ["Clear and enter again", "EUR", { unitPrice: null, currency: null }],
     ["Cancel", "TRY", { unitPrice: "1000", currency: "TRY" }],
   ])("with the answer %j gives %s and the price %j", async (answer, expectedCurrency, expectedPrice) => {
-    const { db, arranged: itemId } = await openSettings({ arrange: addPricedItem });
+    const { db, arrangeResult: itemId } = await openSettings({ arrange: addPricedItem });
     await tap("Currency");
     await tap(/^EUR/);
     await tap(answer);

@@ -23,7 +23,7 @@ describe("findCustomerByPhone", () => {
     },
   );
 
-  test.each(["0532 000 00 00", ""])("finds nobody for %j", async (phone) => {
+  test.each(["0532 000 00 00", ""])("returns null for %j", async (phone) => {
     await createCustomer(app.db, { name: "No phone" });
     expect(await findCustomerByPhone(app.db, phone)).toBeNull();
   });

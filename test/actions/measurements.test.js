@@ -31,7 +31,7 @@ async function addAndGetIds() {
   return { quoteId, id };
 }
 
-test("saving a new measurement remembers its shape", async () => {
+test("saving a new measurement stores its shape as lastShape", async () => {
   await saveMeasurement(app, { shape: "circle", dimensions: { a: "80" } });
   expect((await getSettings(app.db)).lastShape).toBe("circle");
 });

@@ -21,7 +21,7 @@ beforeAll(async () => {
   await current.services.files.writeBytes("storage/data/media/logo.png", Uint8Array.of(1, 2, 3));
 });
 
-const restore = (app) => restoreBackupBytes(app, backupBytes);
+const restoreBackup = (app) => restoreBackupBytes(app, backupBytes);
 
 async function findDatabaseCopies({ files }, expectedBase64) {
   const directories = ["storage/data", ...(await listPreservedDirectories(files)).map(({ directory }) => directory)];
@@ -30,11 +30,11 @@ async function findDatabaseCopies({ files }, expectedBase64) {
 }
 
 test.each(FAULT_MODES)("a restore leaves the old or the new data when $mode at any step", async ({ isFatal }) => {
-  const { services, steps } = await runWithFault(current, null, restore);
+  const { services, steps } = await runWithFault(current, null, restoreBackup);
   const states = { old: await readStoredState(current), new: await readStateAfterRestart(services) };
   const outcomes = new Set();
   for (const [stepIndex, step] of steps.entries()) {
-    const run = await runWithFault(current, { stepIndex, isFatal }, restore);
+    const run = await runWithFault(current, { stepIndex, isFatal }, restoreBackup);
     const state = await readStateAfterRestart(run.services);
     outcomes.add(Object.keys(states).find((name) => isDeepStrictEqual(state, states[name])) ?? `mixed at ${step}`);
   }
@@ -45,20 +45,20 @@ test.each(FAULT_MODES)("a restore never loses an unreadable database when $mode 
   const services = createTestServices();
   await services.files.writeBytes("storage/data/tapeline.db", new Uint8Array(5000).fill(9));
   const unreadableBase64 = await services.files.readBase64("storage/data/tapeline.db");
-  const { steps } = await runWithFault({ services }, null, restore);
+  const { steps } = await runWithFault({ services }, null, restoreBackup);
   for (const [stepIndex, step] of steps.entries()) {
-    const run = await runWithFault({ services }, { stepIndex, isFatal }, restore);
+    const run = await runWithFault({ services }, { stepIndex, isFatal }, restoreBackup);
     await readStateAfterRestart(run.services).catch(() => {});
     expect([step, (await findDatabaseCopies(run.services, unreadableBase64)).length]).toEqual([step, 1]);
   }
 });
 
 test("a restore succeeds after one that was killed at any step", async () => {
-  const { services, steps } = await runWithFault(current, null, restore);
+  const { services, steps } = await runWithFault(current, null, restoreBackup);
   const expectedState = await readStateAfterRestart(services);
   for (const stepIndex of steps.keys()) {
-    const run = await runWithFault(current, { stepIndex, isFatal: true }, restore);
-    const app = await restore({ services: run.services, db: await openDatabase(run.services) });
+    const run = await runWithFault(current, { stepIndex, isFatal: true }, restoreBackup);
+    const app = await restoreBackup({ services: run.services, db: await openDatabase(run.services) });
     expect(await readStoredState(app)).toEqual(expectedState);
     await app.db.close();
   }
@@ -72,7 +72,7 @@ test("a move that fails after copying part of the staged data leaves the old dat
     await services.files.writeBytes(`${toPath}/tapeline.db`, await services.files.readBytes(`${fromPath}/tapeline.db`));
     throw new Error("ENOSPC");
   };
-  await expect(restore({ services, db: await openDatabase(services) })).rejects.toThrow("ENOSPC");
+  await expect(restoreBackup({ services, db: await openDatabase(services) })).rejects.toThrow("ENOSPC");
   expect(await readStateAfterRestart(services)).toEqual(await readStoredState(current));
 });
 

@@ -18,7 +18,7 @@ import { fillStorage } from "../support/storageFull";
 const hashHtml = ({ html }) => createHash("sha256").update(html).digest("hex");
 const listMediaFiles = (app) => app.services.files.listDirectory("storage/data/media");
 
-async function changeEverythingAroundQuote({ app, customerId, jobId, measurementId, priceItemId, photoIds }) {
+async function changeRelatedRecords({ app, customerId, jobId, measurementId, priceItemId, photoIds }) {
   const { db, services } = app;
   await updateCustomer(db, customerId, { name: "Hill School", phone: "0532 111 11 11", address: "9 Hill Road" });
   await updateJob(db, jobId, { title: "Stairs", siteAddress: "3 Side Street", reference: "PO-1" });
@@ -32,19 +32,19 @@ async function changeEverythingAroundQuote({ app, customerId, jobId, measurement
   await cleanUpStorage(app);
 }
 
-test("a sent quote's HTML is identical after everything around it has changed", async () => {
+test("a sent quote's HTML is identical after every related record has changed", async () => {
   const fixture = await createIllustratedQuote();
   await markSent(fixture.app, fixture.quoteId);
   const sentDocument = await createQuoteDocument(fixture.app, fixture.quoteId);
 
-  await changeEverythingAroundQuote(fixture);
+  await changeRelatedRecords(fixture);
 
   expect(hashHtml(await createQuoteDocument(fixture.app, fixture.quoteId))).toBe(hashHtml(sentDocument));
 });
 
 test("a draft's document follows the live data", async () => {
   const fixture = await createIllustratedQuote();
-  await changeEverythingAroundQuote(fixture);
+  await changeRelatedRecords(fixture);
   const { fileName } = await createQuoteDocument(fixture.app, fixture.quoteId);
   expect(fileName).toBe("Teklif Q-2026-0001 Hill School.pdf");
 });

@@ -57,7 +57,7 @@ describe("listCustomers", () => {
     expect([...firstPage, ...secondPage].map(({ id }) => id)).toEqual(ids.sort());
   });
 
-  test("lists archived customers apart", async () => {
+  test("lists archived customers separately", async () => {
     await createCustomer(db, { name: "Current" });
     await setCustomerArchived(db, await createCustomer(db, { name: "Former" }), true);
     expect([await listNames(), await listNames({ archived: true })]).toEqual([["Current"], ["Former"]]);

@@ -36,7 +36,7 @@ test("an update replaces the name and the items", async () => {
   expect(await getKit(db, id)).toMatchObject({ name: "Door", items: [{ basis: "edge" }] });
 });
 
-test("a failed update leaves the kit whole", async () => {
+test("a failed update leaves the kit unchanged", async () => {
   const id = await createKit(db, { name: "Window", items: [glassItem] });
   await expect(updateKit(db, id, { name: "Door", items: [{ ...frameItem, priceItemId: "missing" }] })).rejects.toThrow(
     "FOREIGN KEY",

@@ -58,7 +58,7 @@ test("a migration on a full disk reports it and changes nothing", async () => {
   expect(await readState(db)).toEqual(OLD_STATE);
 });
 
-test.each(FAULT_MODES)("the old version stays whole when $mode at any step", async ({ isFatal }) => {
+test.each(FAULT_MODES)("the old version is unchanged when $mode at any step", async ({ isFatal }) => {
   async function migrateWithFault(fault) {
     const services = createTestServices();
     const injector = createFaultInjector(services);

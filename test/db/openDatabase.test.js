@@ -39,7 +39,7 @@ test("the data directory is excluded from cloud backup", async () => {
   expect(services.files.excludedPaths).toEqual(["storage/data"]);
 });
 
-test("a failed cloud exclusion does not lock the user out", async () => {
+test("a failed cloud exclusion does not prevent opening", async () => {
   jest.spyOn(console, "warn").mockImplementation(() => {});
   const services = await createClosedServices();
   services.files.excludeFromCloudBackup = () => Promise.reject(new Error("ENOSPC"));

@@ -41,7 +41,7 @@ test.each([
   expect(await getPriceItem(db, id)).toMatchObject(expected);
 });
 
-test("a currency change leaves prices in a third currency alone", async () => {
+test("a currency change does not change prices in a third currency", async () => {
   const id = await createTestItem(db, { name: "Glass", unitPrice: "10", currency: "USD" });
   await changePriceCurrency(db, { from: "TRY", to: "EUR", shouldKeepNumbers: true });
   expect(await getPriceItem(db, id)).toMatchObject({ unitPrice: "10", currency: "USD" });

@@ -1,6 +1,6 @@
 import { validateMeasurement } from "../../src/domain/measurementValidation";
 
-function validate(shape, dimensions, fields) {
+function validateShape(shape, dimensions, fields) {
   return validateMeasurement({
     shape,
     dimensions,
@@ -13,40 +13,40 @@ function validate(shape, dimensions, fields) {
 }
 
 test.each(["0.001", "100000"])("accepts a dimension of %s cm", (a) => {
-  expect(validate("length", { a })).toEqual({});
+  expect(validateShape("length", { a })).toEqual({});
 });
 
 test.each(["0", "-15", "100000.001"])("rejects a dimension of %s cm", (a) => {
-  expect(validate("length", { a })).toEqual({ a: "dimensionRange" });
+  expect(validateShape("length", { a })).toEqual({ a: "dimensionRange" });
 });
 
 test.each([1, 9999])("accepts a piece count of %d", (pieceCount) => {
-  expect(validate("length", { a: "100" }, { pieceCount })).toEqual({});
+  expect(validateShape("length", { a: "100" }, { pieceCount })).toEqual({});
 });
 
 test.each([0, 2.5, 10000])("rejects a piece count of %d", (pieceCount) => {
-  expect(validate("length", { a: "100" }, { pieceCount })).toEqual({ pieceCount: "countRange" });
+  expect(validateShape("length", { a: "100" }, { pieceCount })).toEqual({ pieceCount: "countRange" });
 });
 
 test("a trapezoid requires a height", () => {
-  expect(validate("trapezoid", { a: "300", b: "200" })).toEqual({ h: "required" });
+  expect(validateShape("trapezoid", { a: "300", b: "200" })).toEqual({ h: "required" });
 });
 
 test("a run requires its height once one is asked for", () => {
-  expect(validate("length", { a: "300" }, { hasHeight: true })).toEqual({ h: "required" });
+  expect(validateShape("length", { a: "300" }, { hasHeight: true })).toEqual({ h: "required" });
 });
 
 test("an L measured by area requires a depth", () => {
-  expect(validate("L", { a: "300", b: "200" })).toEqual({ d: "required" });
+  expect(validateShape("L", { a: "300", b: "200" })).toEqual({ d: "required" });
 });
 
 test("an L measured by run needs no depth", () => {
-  expect(validate("L", { a: "300", b: "200" }, { unit: "m" })).toEqual({});
+  expect(validateShape("L", { a: "300", b: "200" }, { unit: "m" })).toEqual({});
 });
 
 test("an L with openings requires a depth even when measured by run", () => {
   const openings = [{ width: "50", height: "40", count: 1 }];
-  expect(validate("L", { a: "300", b: "200" }, { unit: "m", openings })).toEqual({ d: "required" });
+  expect(validateShape("L", { a: "300", b: "200" }, { unit: "m", openings })).toEqual({ d: "required" });
 });
 
 test.each([
@@ -54,27 +54,27 @@ test.each([
   ["L", { a: "100", b: "200", d: "150" }],
   ["U", { a: "200", b: "400", c: "60", d: "60" }],
 ])("rejects a depth that is not smaller than each leg of %s %j", (shape, dimensions) => {
-  expect(validate(shape, dimensions)).toEqual({ d: "depthTooLarge" });
+  expect(validateShape(shape, dimensions)).toEqual({ d: "depthTooLarge" });
 });
 
 test("rejects a U whose middle leg is under twice the depth", () => {
-  expect(validate("U", { a: "200", b: "119", c: "200", d: "60" })).toEqual({ d: "legsOverlap" });
+  expect(validateShape("U", { a: "200", b: "119", c: "200", d: "60" })).toEqual({ d: "legsOverlap" });
 });
 
 test("accepts a U whose middle leg is exactly twice the depth", () => {
-  expect(validate("U", { a: "200", b: "120", c: "200", d: "60" })).toEqual({});
+  expect(validateShape("U", { a: "200", b: "120", c: "200", d: "60" })).toEqual({});
 });
 
 test.each([2, 3])("rejects %d openings that leave no area", (count) => {
   const openings = [{ width: "100", height: "50", count }];
-  expect(validate("rectangle", { a: "100", b: "100" }, { openings })).toEqual({
+  expect(validateShape("rectangle", { a: "100", b: "100" }, { openings })).toEqual({
     "openings.0.width": "openingsTooLarge",
   });
 });
 
 test("validates each field of an opening", () => {
   const openings = [{ width: "0", height: undefined, count: 1.5 }];
-  expect(validate("rectangle", { a: "100", b: "100" }, { openings })).toEqual({
+  expect(validateShape("rectangle", { a: "100", b: "100" }, { openings })).toEqual({
     "openings.0.width": "dimensionRange",
     "openings.0.height": "required",
     "openings.0.count": "countRange",

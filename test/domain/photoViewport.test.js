@@ -14,7 +14,7 @@ test("a fitted photo is centred in the view", () => {
   expect(getViewPoint({ x: 0, y: 0 }, FITTED, FRAME)).toEqual({ x: 0, y: 25 });
 });
 
-test("zooming keeps the same part of the photo under the fingers", () => {
+test("zooming keeps the same part of the photo under the focal point", () => {
   const viewport = zoomViewport(FITTED, 2, { x: 50, y: 125 }, FRAME);
   expect(getScenePoint({ x: 50, y: 125 }, viewport, FRAME)).toEqual({ x: 100, y: 200 });
 });

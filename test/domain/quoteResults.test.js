@@ -50,7 +50,7 @@ test("there is no win rate before the first answer", () => {
   expect(calculateFirstResult([createQuote("sent", "10")]).winRatePct).toBeNull();
 });
 
-test("currencies are kept apart, the most used first", () => {
+test("currencies are summarized separately, the most used first", () => {
   const quotes = [createQuote("sent", "5", { currency: "EUR" }), createQuote("sent", "10"), createQuote("lost", "20")];
 
   const results = calculateResults(quotes, MONTH_STARTS);

@@ -12,7 +12,7 @@ import { useBackButton } from "./useBackButton";
 // A task that finishes sooner would only make the dialog flicker. The modal's layer blocks taps from the start.
 const VISIBILITY_DELAY_MS = 250;
 
-// A stray tap outside the dialog must not end minutes of work, so only the Cancel button stops it.
+// Only the Cancel button aborts the task, so that an accidental tap on the scrim does not.
 function ignoreDismissal() {}
 
 function PercentProgress({ label, percent }) {

@@ -50,7 +50,7 @@ export function Sheet({
   const titleRef = useScreenReaderFocus();
   const paddedFooter = footer && <View style={styles.footer}>{footer}</View>;
 
-  async function dismiss() {
+  async function dismissSheet() {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
 
@@ -61,12 +61,12 @@ export function Sheet({
       keyboardVerticalOffset={Math.min(spacing.md - insets.bottom, 0)}
       style={[styles.layer, { paddingTop: insets.top + spacing.md }]}
     >
-      <Scrim onDismiss={dismiss} />
+      <Scrim onDismiss={dismissSheet} />
       <Animated.View
         role="dialog"
         aria-modal
         aria-label={title}
-        onAccessibilityEscape={dismiss}
+        onAccessibilityEscape={dismissSheet}
         entering={SLIDE_IN}
         style={[styles.sheet, isTall && styles.tall]}
       >
@@ -81,7 +81,7 @@ export function Sheet({
               </Text>
             )}
           </View>
-          <IconButton icon="close" label={t("common.close")} onPress={dismiss} />
+          <IconButton icon="close" label={t("common.close")} onPress={dismissSheet} />
         </View>
         {Boolean(toolbar) && <View style={styles.toolbar}>{toolbar}</View>}
         {isTall ? (

@@ -36,7 +36,7 @@ function decodeText(bytes, encoding) {
   return text.replace(/\r\n?/g, "\n");
 }
 
-// Papa Parse's own guess counts fields per line, which title rows and decimal commas mislead.
+// Papa Parse's delimiter detection counts fields per line, which fails on title rows and decimal commas.
 function chooseDelimiter(text) {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const candidates = DELIMITERS.map((delimiter) => {
@@ -58,7 +58,7 @@ function parseRows(text, onProgress) {
   let rowNumber = 0;
 
   function addChunk({ data, errors, meta }) {
-    // A quote that does not close where it should swallows the rows after it. Errors past `data` belong to the
+    // An unterminated quoted field consumes the rows after it. Errors past `data` belong to the
     // chunk's incomplete last row, which is parsed again with the next chunk.
     const quoteError = errors.find(
       ({ code, row }) =>

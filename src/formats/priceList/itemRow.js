@@ -10,14 +10,14 @@ import { findCurrency, findKind, findStatus, findUnit, selectCurrency } from "./
 export const NUMBER_LIMITS = { unitPrice: MAX_AMOUNT, wastePct: MAX_MARKUP_PCT, minimumQuantity: MAX_QUANTITY };
 
 /** Each reader returns `{ value }`, or `{ error }` with the `question` whose answer would resolve the error. */
-function reject(code, text, question) {
+function createRejection(code, text, question) {
   return { error: { code, text }, question };
 }
 
 function readName(text) {
-  if (text === "") return reject("missingName", text);
+  if (text === "") return createRejection("missingName", text);
   const name = unescapeFormula(text).replace(/\s+/g, " ").normalize("NFC");
-  return name.length > MAX_NAME_LENGTH ? reject("nameTooLong", text) : { value: name };
+  return name.length > MAX_NAME_LENGTH ? createRejection("nameTooLong", text) : { value: name };
 }
 
 function readUnit(text, { answers }) {
@@ -26,7 +26,7 @@ function readUnit(text, { answers }) {
   const question = { id: `unit:${buildSearchKey(text)}`, type: "unit", text };
   const answer = answers[question.id];
   if (answer && answer !== "skip") return { value: answer, question };
-  return reject(text === "" ? "missingUnit" : "unknownUnit", text, question);
+  return createRejection(text === "" ? "missingUnit" : "unknownUnit", text, question);
 }
 
 function isSymbolAllowed(field, symbol) {
@@ -36,18 +36,18 @@ function isSymbolAllowed(field, symbol) {
 
 function readNumber(field, text, parsedCell, { answers, separators }) {
   if (parsedCell === null) return { value: null };
-  if (parsedCell.errorCode) return reject(parsedCell.errorCode, text);
-  if (!isSymbolAllowed(field, parsedCell.symbol)) return reject("invalidNumber", text);
+  if (parsedCell.errorCode) return createRejection(parsedCell.errorCode, text);
+  if (!isSymbolAllowed(field, parsedCell.symbol)) return createRejection("invalidNumber", text);
 
   let value = resolveNumber(parsedCell, separators[field]);
   let question;
   if (value === undefined) {
     question = { id: `separator:${field}`, type: "separator", field, text, readings: parsedCell.readings };
     value = resolveNumber(parsedCell, answers[question.id]);
-    if (value === undefined) return reject("ambiguousNumber", text, question);
+    if (value === undefined) return createRejection("ambiguousNumber", text, question);
   }
   const decimal = new Big(value);
-  if (decimal.gt(NUMBER_LIMITS[field])) return reject("numberTooLarge", text);
+  if (decimal.gt(NUMBER_LIMITS[field])) return createRejection("numberTooLarge", text);
   return { value: decimal.round(MAX_INPUT_DECIMALS, Big.roundHalfUp).toFixed(), question };
 }
 
@@ -74,7 +74,7 @@ function readPriceAcceptance(row, context) {
   const question = { id: `currency:${statedCurrency}`, type: "currency", text: statedCurrency };
   const answer = context.answers[question.id];
   if (answer === "keepNumbers" || answer === "omitPrices") return { value: answer === "keepNumbers", question };
-  return reject("otherCurrency", statedCurrency, question);
+  return createRejection("otherCurrency", statedCurrency, question);
 }
 
 function findStructureError(cells, { columns, headerLength }) {
@@ -102,12 +102,12 @@ export function readItemRow({ rowNumber, cells, numbers }, context) {
   const isPriceAccepted = readPriceAcceptance({ cells, numbers }, context);
   const results = [name, unitPrice, wastePct, minimumQuantity, unit, isPriceAccepted];
 
-  // No answer could save a row with such an error, so it raises no question.
-  const finalError = results.find(({ error, question }) => error && !question)?.error;
-  if (finalError) return { error: buildRowError(finalError), questions: [] };
+  // No answer resolves such an error, so it raises no question.
+  const unresolvableError = results.find(({ error, question }) => error && !question)?.error;
+  if (unresolvableError) return { error: buildRowError(unresolvableError), questions: [] };
   const questions = results.map(({ question }) => question).filter(Boolean);
-  const openError = results.find(({ error }) => error)?.error;
-  if (openError) return { error: buildRowError(openError), questions };
+  const unresolvedError = results.find(({ error }) => error)?.error;
+  if (unresolvedError) return { error: buildRowError(unresolvedError), questions };
 
   const status = findStatus(getText("active"));
   const item = {

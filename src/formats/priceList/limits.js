@@ -12,8 +12,8 @@ export function assertFileSize(byteCount) {
   }
 }
 
-/** `allowance` admits title and header rows while the header's position is not yet known. */
-export function assertRowCount(rowCount, allowance = 0) {
-  if (rowCount > MAX_ITEM_ROWS + allowance)
+/** `extraRowCount` admits title and header rows while the header's position is not yet known. */
+export function assertRowCount(rowCount, extraRowCount = 0) {
+  if (rowCount > MAX_ITEM_ROWS + extraRowCount)
     throw new AppError("priceImport.errors.tooManyRows", { max: MAX_ITEM_ROWS });
 }

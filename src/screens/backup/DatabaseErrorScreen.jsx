@@ -25,12 +25,12 @@ function getCause(error) {
 export function DatabaseErrorScreen({ error, onRetry }) {
   const { t } = useFormat();
   const { exportRawData, restoreBackup } = useBackupActions();
-  const [retry] = useAction(onRetry);
+  const [retryOpening] = useAction(onRetry);
   const cause = getCause(error);
 
   const footer = (
     <BottomBar>
-      <Button label={t("common.retry")} icon="refresh" onPress={retry} />
+      <Button label={t("common.retry")} icon="refresh" onPress={retryOpening} />
     </BottomBar>
   );
   return (

@@ -4,7 +4,7 @@ import { Sheet } from "../../components/modals/Sheet";
 import { useFormat } from "../../state/appContext";
 import { RecordCounts } from "./RecordCounts";
 
-/** Shows what `stagedRestore` holds and what it replaces, and closes with true if the user wants it restored. */
+/** Shows what `stagedRestore` holds and what it replaces, and closes with true if the user confirms. */
 export function RestorePreviewModal({ stagedRestore, onClose }) {
   const { t, formatDate } = useFormat();
   const { createdAt, counts, currentCounts, hasCurrentData, hasMissingFiles } = stagedRestore;

@@ -7,7 +7,7 @@ import { DATA_DIRECTORY } from "../../domain/storagePaths";
 import { showToast } from "../../state/toasts";
 
 /** No platform reports what happened in the share sheet, so the user says whether the file was saved. */
-async function shareUntilAnswered(app, showModal, backup) {
+async function shareAndConfirmSaved(app, showModal, backup) {
   const { t } = app.format;
   await shareBackup(app, backup.archivePath);
   const answer = await showModal(AlertModal, {
@@ -20,7 +20,7 @@ async function shareUntilAnswered(app, showModal, backup) {
       { label: t("common.notNow"), variant: "plain" },
     ],
   });
-  return answer === "shareAgain" ? shareUntilAnswered(app, showModal, backup) : answer === "saved";
+  return answer === "shareAgain" ? shareAndConfirmSaved(app, showModal, backup) : answer === "saved";
 }
 
 /** Shares the files of a data `directory` whose database cannot be opened. */
@@ -53,7 +53,7 @@ export async function runExportFlow(app, showModal) {
   const content = { icon: "archive-outline", title: t("backup.exporting"), message: t("backup.progressHint") };
   try {
     const backup = await runWithProgress(showModal, content, (taskOptions) => createBackup(app, taskOptions));
-    if (!backup || !(await shareUntilAnswered(app, showModal, backup))) return;
+    if (!backup || !(await shareAndConfirmSaved(app, showModal, backup))) return;
     await recordBackup(app.db, backup.createdAt);
     showToast(t("backup.saved"));
   } catch (error) {

@@ -29,7 +29,7 @@ function describeRefusal(error, pickedFile, { t, formatDecimal }) {
   };
 }
 
-/** Resolves to the staged restore of a file that the user picks, or to null if they give up. */
+/** Resolves to the staged restore of a file that the user picks, or to null if they cancel. */
 async function pickAndStageRestore(app, showModal) {
   const pickedFile = await pickBackupFile(app);
   if (!pickedFile) return null;
@@ -44,7 +44,7 @@ async function pickAndStageRestore(app, showModal) {
   }
 }
 
-/** Takes the user from picking a file to the restarted app. */
+/** Picks and verifies a backup, asks for confirmation, commits it and restarts the session. */
 export async function runRestoreFlow(app, showModal) {
   const stagedRestore = await pickAndStageRestore(app, showModal);
   if (!stagedRestore || !(await showModal(RestorePreviewModal, { stagedRestore }))) {

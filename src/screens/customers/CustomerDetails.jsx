@@ -14,7 +14,7 @@ export function CustomerDetails({ customer, onEdit }) {
   const app = useApp();
   const { t } = app.format;
   const { isTextOnly } = useLayout();
-  const [call] = useAction(() => callCustomer(app, customer));
+  const [dialPhone] = useAction(() => callCustomer(app, customer));
   const [openChat] = useAction(() => openCustomerChat(app, customer));
   const buttonProps = { variant: "secondary", isSmall: true, style: BUTTON_GROW };
 
@@ -32,7 +32,7 @@ export function CustomerDetails({ customer, onEdit }) {
       <ButtonRow>
         {customer.phone ? (
           <>
-            <Button icon="call-outline" label={t("customer.call")} onPress={call} {...buttonProps} />
+            <Button icon="call-outline" label={t("customer.call")} onPress={dialPhone} {...buttonProps} />
             <Button icon="logo-whatsapp" label={t("customer.whatsApp")} onPress={openChat} {...buttonProps} />
           </>
         ) : (

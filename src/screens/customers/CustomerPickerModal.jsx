@@ -29,9 +29,9 @@ export function CustomerPickerModal({ title, onSelect, onClose }) {
   const name = searchText.trim();
   const query = usePagedQuery(listCustomers, { query: name });
 
-  const [select, isSelecting] = useAction(async (selection) => onClose(await onSelect(selection)));
-  const selectExisting = (customer) => select({ customerId: customer.id });
-  const selectNew = () => select({ newCustomer: { name, phone: phone.trim() } });
+  const [submitSelection, isSelecting] = useAction(async (selection) => onClose(await onSelect(selection)));
+  const selectExistingCustomer = (customer) => submitSelection({ customerId: customer.id });
+  const selectNewCustomer = () => submitSelection({ newCustomer: { name, phone: phone.trim() } });
 
   const nameField = (
     <SearchField
@@ -48,7 +48,7 @@ export function CustomerPickerModal({ title, onSelect, onClose }) {
   const newCustomerFields = name !== "" && (
     <>
       {!isSelecting && (
-        <DuplicatePhoneBanner phone={phone} actionLabel={t("customer.useExisting")} onSelect={selectExisting} />
+        <DuplicatePhoneBanner phone={phone} actionLabel={t("customer.useExisting")} onSelect={selectExistingCustomer} />
       )}
       <View style={[styles.newCustomer, !isStacked && styles.sideBySide]}>
         <TextField
@@ -59,10 +59,10 @@ export function CustomerPickerModal({ title, onSelect, onClose }) {
           maxLength={MAX_NAME_LENGTH}
           returnKeyType="done"
           onChangeText={setPhone}
-          onSubmitEditing={selectNew}
+          onSubmitEditing={selectNewCustomer}
           style={!isStacked && styles.phone}
         />
-        <Button label={t("customers.add")} onPress={selectNew} />
+        <Button label={t("customers.add")} onPress={selectNewCustomer} />
       </View>
     </>
   );
@@ -80,7 +80,7 @@ export function CustomerPickerModal({ title, onSelect, onClose }) {
     >
       <PagedList
         query={query}
-        renderRow={(customer) => <CustomerRow customer={customer} onPress={() => selectExisting(customer)} />}
+        renderRow={(customer) => <CustomerRow customer={customer} onPress={() => selectExistingCustomer(customer)} />}
         emptyState={
           <EmptyState
             icon="person-add-outline"

@@ -18,9 +18,9 @@ export function WorkshopSheetScreen({ navigation, route }) {
   const runWithProgress = useRunWithProgress();
 
   // The sheet shows waste and is for the workshop, so the customer is never its recipient.
-  const [shareDocument] = useAction(async (handOff) => {
+  const [shareDocument] = useAction(async (sharePdf) => {
     const path = await runWithProgress(() => createPdfFile(app, query.data));
-    if (path) await handOff(app, { ...query.data, path, phone: null });
+    if (path) await sharePdf(app, { ...query.data, path, phone: null });
   });
 
   const header = <Header title={t("workshop.title")} subtitle={t("workshop.subtitle")} />;

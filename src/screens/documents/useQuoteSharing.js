@@ -41,12 +41,12 @@ export function useQuoteSharing(quoteId) {
     return { ...document, path: await createPdfFile(app, document) };
   }
 
-  /** `handOff(app, pdf)` resolves to a chat to offer, if any. No platform reports whether the PDF was sent. */
-  async function shareQuote(handOff) {
+  /** `sharePdf(app, pdf)` resolves to a chat to offer, if any. No platform reports whether the PDF was sent. */
+  async function shareQuote(sharePdf) {
     const quote = await prepareQuote();
     const pdf = quote && (await runWithProgress(printQuote));
     if (!pdf) return;
-    const chat = await handOff(app, { ...pdf, phone: quote.customerPhone });
+    const chat = await sharePdf(app, { ...pdf, phone: quote.customerPhone });
     if (quote.status === "draft") {
       if (await dialogs.confirmMarkSent(quote, chat)) await lockDraft(pdf.source);
     } else if (chat) {

@@ -14,7 +14,7 @@ import { NewQuoteBar } from "../quotes/NewQuoteBar";
 import { NoQuotes } from "../quotes/NoQuotes";
 import { FollowUpCard } from "./FollowUpCard";
 import { HomeHeader } from "./HomeHeader";
-import { CountTiles, HubTiles } from "./HomeTiles";
+import { CountTiles, ShortcutTiles } from "./HomeTiles";
 
 const MAX_FOLLOW_UPS = 3;
 const MAX_RECENT_QUOTES = 6;
@@ -65,7 +65,7 @@ export function HomeScreen() {
   return (
     <Screen header={<HomeHeader />} footer={<NewQuoteBar />}>
       <CountTiles counts={overview.data?.counts} />
-      <HubTiles />
+      <ShortcutTiles />
       <PriceReminder />
       <BackupReminder />
       {overview.data ? <QuoteSections {...overview.data} /> : <QueryState query={overview} />}

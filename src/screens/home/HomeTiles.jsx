@@ -9,7 +9,7 @@ import { useLayout } from "../../theme/useLayout";
 
 const COUNT_TONES = { draft: undefined, sent: "info", expired: "warning" };
 
-const HUB_TILES = [
+const SHORTCUTS = [
   { routeName: "Customers", icon: "people-outline", tone: "info" },
   { routeName: "PriceList", icon: "pricetags-outline", tone: "purple" },
   { routeName: "Measurements", icon: "resize-outline", tone: "teal" },
@@ -54,15 +54,15 @@ export function CountTiles({ counts }) {
   );
 }
 
-export function HubTiles() {
+export function ShortcutTiles() {
   const { t } = useFormat();
   const navigation = useNavigation();
   const { isStacked } = useLayout();
   const { width, fontScale } = useWindowDimensions();
-  const rowTileStyle = width / fontScale < MIN_WIDTH_FOR_EQUAL_TILES ? styles.fittedHubTile : styles.equalHubTile;
+  const rowTileStyle = width / fontScale < MIN_WIDTH_FOR_EQUAL_TILES ? styles.fittedShortcut : styles.equalShortcut;
   return (
     <View style={isStacked ? styles.column : styles.row}>
-      {HUB_TILES.map(({ routeName, icon, tone }) => (
+      {SHORTCUTS.map(({ routeName, icon, tone }) => (
         <OptionCard
           key={routeName}
           icon={icon}
@@ -88,6 +88,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     paddingVertical: spacing.sm,
   },
-  equalHubTile: { flex: 1, paddingHorizontal: 0 },
-  fittedHubTile: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  equalShortcut: { flex: 1, paddingHorizontal: 0 },
+  fittedShortcut: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
 });

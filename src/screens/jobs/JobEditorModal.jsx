@@ -15,7 +15,7 @@ function JobFormSheet({ job: { id, customerId, title = "", reference = "", siteA
   const { t } = format;
   const form = useValidatedForm(createJobSchema(format), { title, reference, siteAddress });
 
-  const [save, isSaving] = useAction(
+  const [saveForm, isSaving] = useAction(
     form.handleSubmit(async (values) => {
       if (id) await updateJob(db, id, values);
       onClose(id ?? (await createJob(db, { customerId, ...values })));
@@ -27,7 +27,7 @@ function JobFormSheet({ job: { id, customerId, title = "", reference = "", siteA
       title={id ? t("job.edit") : t("job.new")}
       isTall
       hasUnsavedChanges={form.formState.isDirty}
-      footer={<Button label={t("common.save")} isBusy={isSaving} onPress={save} />}
+      footer={<Button label={t("common.save")} isBusy={isSaving} onPress={saveForm} />}
       onClose={onClose}
     >
       <Card>

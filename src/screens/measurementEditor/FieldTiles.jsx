@@ -11,16 +11,16 @@ import { FieldTile } from "./FieldTile";
 /** Returns the scroll view's `ref` and `getLayoutHandler(field)`, which together keep `activeField` centred. */
 function useActiveFieldScroll(activeField, viewportWidth) {
   const ref = useRef(null);
-  const [centres, setCentres] = useState({});
-  const activeCentre = centres[activeField] ?? 0;
+  const [centers, setCenters] = useState({});
+  const activeCenter = centers[activeField] ?? 0;
 
   useEffect(() => {
-    ref.current.scrollTo({ x: Math.max(activeCentre - viewportWidth / 2, 0) });
-  }, [activeCentre, viewportWidth]);
+    ref.current.scrollTo({ x: Math.max(activeCenter - viewportWidth / 2, 0) });
+  }, [activeCenter, viewportWidth]);
 
   const getLayoutHandler = (field) => (event) => {
     const { x, width } = event.nativeEvent.layout;
-    setCentres((current) => ({ ...current, [field]: x + width / 2 }));
+    setCenters((current) => ({ ...current, [field]: x + width / 2 }));
   };
   return [ref, getLayoutHandler];
 }

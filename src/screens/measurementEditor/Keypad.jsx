@@ -22,7 +22,7 @@ function Key({ label, isAction, onPress, onLongPress, children }) {
     onPress();
   }
 
-  // The gap between keys is inside each key's touch target, so that a thumb never lands on nothing.
+  // The gap between keys is inside each key's touch target, so that every touch on the keypad hits a key.
   return (
     <Pressable
       role="button"
@@ -38,7 +38,7 @@ function Key({ label, isAction, onPress, onLongPress, children }) {
   );
 }
 
-// After the last field there is nowhere to go but the next measurement.
+// On the last field the key calls `onSaveAndNext` instead of selecting the next field.
 function NextKey({ onSaveAndNext }) {
   const { t } = useFormat();
   const dispatch = useEditorDispatch();

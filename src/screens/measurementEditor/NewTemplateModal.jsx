@@ -19,17 +19,17 @@ export function NewTemplateModal({ draft, onClose }) {
     const template = { ...draft, name };
     onClose({ ...template, id: await createShapeTemplate(db, template) });
   }
-  const [save, isSaving] = useAction(() => form.handleSubmit(storeTemplate)());
+  const [saveForm, isSaving] = useAction(() => form.handleSubmit(storeTemplate)());
 
   return (
     <Sheet
       title={t("templates.newTitle")}
       subtitle={describeTemplate(draft, format)}
       hasUnsavedChanges={form.formState.isDirty}
-      footer={<Button label={t("common.save")} isBusy={isSaving} onPress={save} />}
+      footer={<Button label={t("common.save")} isBusy={isSaving} onPress={saveForm} />}
       onClose={onClose}
     >
-      <FormField form={form} name="name" label={t("templates.name")} autoFocus onSubmit={save} />
+      <FormField form={form} name="name" label={t("templates.name")} autoFocus onSubmit={saveForm} />
     </Sheet>
   );
 }

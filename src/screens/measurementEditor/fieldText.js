@@ -2,7 +2,7 @@ import { MAX_DIMENSION_CM, MAX_PIECE_COUNT } from "../../domain/measurementValid
 import { getSeparators } from "../../domain/numberInput";
 import { getDimensionName } from "../../i18n/measurementText";
 
-const MAXIMUMS = { dimensionRange: MAX_DIMENSION_CM, countRange: MAX_PIECE_COUNT };
+const MAX_VALUE_BY_ERROR_CODE = { dimensionRange: MAX_DIMENSION_CM, countRange: MAX_PIECE_COUNT };
 
 /** Names an entry of `listFormFields`. */
 export function getFieldName({ field, openingIndex, part }, shape, format) {
@@ -11,7 +11,7 @@ export function getFieldName({ field, openingIndex, part }, shape, format) {
 }
 
 export function describeFieldError(errorCode, fieldName, format) {
-  const max = MAXIMUMS[errorCode] && format.formatDecimal(MAXIMUMS[errorCode]);
+  const max = MAX_VALUE_BY_ERROR_CODE[errorCode] && format.formatDecimal(MAX_VALUE_BY_ERROR_CODE[errorCode]);
   return format.t(`measurementEditor.errors.${errorCode}`, { name: fieldName, max });
 }
 

@@ -22,7 +22,7 @@ export function useEditorOptions() {
     const { label: name, shape, unit } = store.getState().measurement;
     const template = await showModal(TemplatesModal, {
       draft: { name, shape, unit, hasHeight },
-      onDelete: (templateId) => dispatch({ type: "forgetTemplate", templateId }),
+      onDelete: (templateId) => dispatch({ type: "unlinkTemplate", templateId }),
     });
     if (template) dispatch({ type: "applyTemplate", template });
   }

@@ -18,11 +18,11 @@ export function MeasurementsScreen({ navigation }) {
   const [searchText, setSearchText] = useState("");
   const query = usePagedQuery(listMeasurements, { query: searchText });
   const getRowProps = useMeasurementRowProps();
-  const answeredText = query.filter?.query ?? "";
-  const isSearchable = query.rows.length > 0 || answeredText !== "";
+  const loadedQueryText = query.filter?.query ?? "";
+  const isSearchable = query.rows.length > 0 || loadedQueryText !== "";
 
   const emptyState =
-    answeredText === "" ? (
+    loadedQueryText === "" ? (
       <EmptyState
         icon="resize-outline"
         tone="teal"
@@ -30,7 +30,7 @@ export function MeasurementsScreen({ navigation }) {
         message={t("measurements.emptyMessage")}
       />
     ) : (
-      <NoResults searchText={answeredText} />
+      <NoResults searchText={loadedQueryText} />
     );
 
   return (

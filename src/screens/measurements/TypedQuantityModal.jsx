@@ -35,7 +35,7 @@ export function TypedQuantityModal({ measurement, rules, isKit, onSubmit, onClos
   const form = useValidatedForm(z.object({ quantities: z.array(createDecimalRule(format, ruleOptions)) }), {
     quantities: rules.map((rule) => getDefaultText(rule, measurement, isKit)),
   });
-  const [submit, isSubmitting] = useAction(() =>
+  const [submitForm, isSubmitting] = useAction(() =>
     form.handleSubmit(async ({ quantities }) => onClose(await onSubmit(quantities)))(),
   );
 
@@ -45,7 +45,7 @@ export function TypedQuantityModal({ measurement, rules, isKit, onSubmit, onClos
       subtitle={describeDimensions(measurement, format)}
       isTall={rules.length > 2}
       hasUnsavedChanges={form.formState.isDirty}
-      footer={<Button label={t("addToQuote.action")} isBusy={isSubmitting} onPress={submit} />}
+      footer={<Button label={t("addToQuote.action")} isBusy={isSubmitting} onPress={submitForm} />}
       onClose={onClose}
     >
       <Banner tone="warning" message={describeMismatch({ measurement, rules, isKit }, format)} />
@@ -60,7 +60,7 @@ export function TypedQuantityModal({ measurement, rules, isKit, onSubmit, onClos
           suffix={format.formatUnit(priceItem.unit)}
           hint={isKit && t(`addToQuote.missingBasis.${basis}`)}
           autoFocus={index === 0}
-          onSubmit={submit}
+          onSubmit={submitForm}
         />
       ))}
     </Sheet>

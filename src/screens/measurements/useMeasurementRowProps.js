@@ -17,12 +17,12 @@ export function useMeasurementRowProps() {
   const addToQuote = useAddToQuote();
   const confirmDeletion = useConfirmDeletion();
 
-  const [duplicate] = useAction(async ({ id }) => {
+  const [createDuplicate] = useAction(async ({ id }) => {
     await duplicateMeasurement(app, id);
     showToast(t("measurements.duplicated"));
   });
 
-  const [remove] = useAction(async (measurement) => {
+  const [requestDeletion] = useAction(async (measurement) => {
     if (await confirmDeletion(measurement)) await deleteMeasurement(app, measurement.id);
   });
 
@@ -36,8 +36,13 @@ export function useMeasurementRowProps() {
           label: t("addToQuote.action"),
           onPress: () => addToQuote({ measurementId: measurement.id }),
         },
-        { icon: "copy-outline", label: t("measurements.duplicate"), onPress: () => duplicate(measurement) },
-        { icon: "trash-outline", label: t("common.delete"), isDestructive: true, onPress: () => remove(measurement) },
+        { icon: "copy-outline", label: t("measurements.duplicate"), onPress: () => createDuplicate(measurement) },
+        {
+          icon: "trash-outline",
+          label: t("common.delete"),
+          isDestructive: true,
+          onPress: () => requestDeletion(measurement),
+        },
       ],
     });
   }

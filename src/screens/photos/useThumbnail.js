@@ -7,12 +7,12 @@ import { useApp } from "../../state/appContext";
 /** Returns the URI of the thumbnail: the plain stored file until the annotations, if any, have been drawn over it. */
 export function useThumbnail(annotatedPhoto) {
   const app = useApp();
-  const [rendered, setRendered] = useState(null);
+  const [renderedThumbnail, setRenderedThumbnail] = useState(null);
   const { photo, annotations } = annotatedPhoto;
   const hasAnnotations = annotations.length > 0;
   // Every database write reloads `annotatedPhoto` as a new object, so it is compared by value.
   const contentKey = JSON.stringify([annotatedPhoto, app.format.locale]);
-  const render = useLatestCallback(async () => ({
+  const renderUri = useLatestCallback(async () => ({
     photoId: photo.id,
     uri: await renderThumbnail(app, annotatedPhoto),
   }));
@@ -20,15 +20,15 @@ export function useThumbnail(annotatedPhoto) {
   useEffect(() => {
     if (!hasAnnotations) return undefined;
     let isCurrent = true;
-    // On a failure the plain file is shown, and its own error tells the user.
-    render()
+    // On a failure the stored file is shown, and the Image's `onError` reports it if it is unreadable too.
+    renderUri()
       .catch(() => null)
-      .then((result) => isCurrent && setRendered(result));
+      .then((result) => isCurrent && setRenderedThumbnail(result));
     return () => {
       isCurrent = false;
     };
-  }, [contentKey, hasAnnotations, render]);
+  }, [contentKey, hasAnnotations, renderUri]);
 
-  const isRendered = hasAnnotations && rendered?.photoId === photo.id;
-  return isRendered ? rendered.uri : app.services.files.getUri(getStoragePath(photo.thumbnailPath));
+  const isRendered = hasAnnotations && renderedThumbnail?.photoId === photo.id;
+  return isRendered ? renderedThumbnail.uri : app.services.files.getUri(getStoragePath(photo.thumbnailPath));
 }

@@ -8,7 +8,7 @@ import { usePriceItemForm } from "./usePriceItemForm";
 /** Creates a price item from `initialFields` and closes with it. */
 export function NewPriceItemModal({ initialFields, currency, onClose }) {
   const { db, format } = useApp();
-  const { form, save, isSaving } = usePriceItemForm({
+  const { form, saveForm, isSaving } = usePriceItemForm({
     item: initialFields,
     currency,
     onSaved: async (id) => onClose(await getPriceItem(db, id)),
@@ -19,10 +19,10 @@ export function NewPriceItemModal({ initialFields, currency, onClose }) {
       subtitle={format.t("itemPicker.newItemHint")}
       isTall
       hasUnsavedChanges={form.formState.isDirty}
-      footer={<Button label={format.t("itemPicker.saveAndAdd")} isBusy={isSaving} onPress={save} />}
+      footer={<Button label={format.t("itemPicker.saveAndAdd")} isBusy={isSaving} onPress={saveForm} />}
       onClose={onClose}
     >
-      <PriceItemFields form={form} item={initialFields} currency={currency} onSubmit={save} />
+      <PriceItemFields form={form} item={initialFields} currency={currency} onSubmit={saveForm} />
     </Sheet>
   );
 }

@@ -58,7 +58,7 @@ export function PriceAdjustmentScreen({ navigation }) {
     allowLeaving();
     navigation.popTo("PriceList");
   }
-  const [submit, isSubmitting] = useAction(form.handleSubmit(applyChange));
+  const [submitForm, isSubmitting] = useAction(form.handleSubmit(applyChange));
 
   function renderGroupHeader({ kind }) {
     const ids = itemKeys.filter((key) => key.kind === kind).map(({ id }) => id);
@@ -84,7 +84,7 @@ export function PriceAdjustmentScreen({ navigation }) {
   const footer = (
     <BottomBar>
       {selectedIds.size > 0 ? (
-        <Button label={t("priceAdjustment.apply", countParams)} isBusy={isSubmitting} onPress={submit} />
+        <Button label={t("priceAdjustment.apply", countParams)} isBusy={isSubmitting} onPress={submitForm} />
       ) : (
         <Button
           label={t("priceAdjustment.selectEveryItem")}

@@ -15,7 +15,7 @@ import { usePriceItemForm } from "./usePriceItemForm";
 function PriceItemEditor({ item, navigation }) {
   const { t } = useFormat();
   const currency = useSettings((settings) => settings.currency);
-  const { form, save, isSaving } = usePriceItemForm({ item, currency, onSaved: leaveScreen });
+  const { form, saveForm, isSaving } = usePriceItemForm({ item, currency, onSaved: leaveScreen });
   const { field: active } = useController({ control: form.control, name: "active" });
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
@@ -29,11 +29,11 @@ function PriceItemEditor({ item, navigation }) {
       header={<Header title={item.id ? t("priceItem.editTitle") : t("priceItem.newTitle")} />}
       footer={
         <BottomBar>
-          <Button label={t("common.save")} isBusy={isSaving} onPress={save} />
+          <Button label={t("common.save")} isBusy={isSaving} onPress={saveForm} />
         </BottomBar>
       }
     >
-      <PriceItemFields form={form} item={item} currency={currency} onSubmit={save} />
+      <PriceItemFields form={form} item={item} currency={currency} onSubmit={saveForm} />
       {Boolean(item.id) && (
         <CardList>
           <SwitchRow

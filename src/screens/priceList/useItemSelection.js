@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-/** A set of selected item ids, which outlasts searches and paging. */
+/** A set of selected item ids, which is kept across searches and pages. */
 export function useItemSelection() {
   const [selectedIds, setSelectedIds] = useState(() => new Set());
   const areAllSelected = (ids) => ids.length > 0 && ids.every((id) => selectedIds.has(id));

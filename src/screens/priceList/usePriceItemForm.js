@@ -19,7 +19,7 @@ function buildFieldValues(item, currency, { formatInput }) {
   };
 }
 
-/** Edits `item`, or creates one from its fields if it has no `id`. `save` calls `onSaved(id)` after the write. */
+/** Edits `item`, or creates one from its fields if it has no `id`. `saveForm` calls `onSaved(id)` after the write. */
 export function usePriceItemForm({ item, currency, onSaved }) {
   const { db, format } = useApp();
   const form = useValidatedForm(
@@ -35,6 +35,6 @@ export function usePriceItemForm({ item, currency, onSaved }) {
     return item.id;
   }
 
-  const [save, isSaving] = useAction(form.handleSubmit(async (values) => onSaved(await saveItem(values))));
-  return { form, save, isSaving };
+  const [saveForm, isSaving] = useAction(form.handleSubmit(async (values) => onSaved(await saveItem(values))));
+  return { form, saveForm, isSaving };
 }

@@ -31,7 +31,7 @@ export function AgreedTotalModal({ quote, onClose }) {
   const { message, errorCode, changes, totals, remainingMargin } = evaluateInput(quote, text, format);
   const isBelowOwnPrices = Boolean(changes) && roundMoney(remainingMargin).lt(0);
 
-  const [save] = useAction(async () => {
+  const [saveForm] = useAction(async () => {
     setIsSubmitted(true);
     if (!changes) return;
     await updateDraft(db, quote.id, changes);
@@ -41,7 +41,7 @@ export function AgreedTotalModal({ quote, onClose }) {
   return (
     <Sheet
       title={t("agreedTotal.title")}
-      footer={<Button label={t("agreedTotal.apply")} onPress={save} />}
+      footer={<Button label={t("agreedTotal.apply")} onPress={saveForm} />}
       hasUnsavedChanges={text !== ""}
       onClose={onClose}
     >
@@ -56,7 +56,7 @@ export function AgreedTotalModal({ quote, onClose }) {
         autoFocus
         returnKeyType="done"
         onChangeText={setText}
-        onSubmitEditing={() => save()}
+        onSubmitEditing={() => saveForm()}
       />
       {isBelowOwnPrices && (
         <Banner

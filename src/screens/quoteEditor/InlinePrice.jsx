@@ -44,7 +44,7 @@ export function InlinePrice({ line }) {
   const hasListItem = priceItem?.unit === line.unit;
   const listPrice = hasListItem ? getItemPrice(priceItem, currency) : null;
   const [applyListPrice] = useAction(() => store.editLine(line.id, { unitPrice: listPrice }));
-  // Typing here fills a gap in the list, and never overwrites one of its prices.
+  // The typed price is saved to the price item only while the item's `unitPrice` is null.
   const canUpdateList = hasListItem && priceItem.unitPrice === null && currency === listCurrency;
   const shouldUpdateList = canUpdateList && (typedPrice?.shouldUpdateList ?? true);
   const text = typedPrice?.text ?? "";

@@ -40,7 +40,7 @@ export function PricingModal({ quote, focusedName, onClose }) {
     return { ...values, discountType, discountValue: isDiscountUnchanged ? quote.discountValue : values.discountValue };
   }
 
-  const [save] = useAction(
+  const [saveForm] = useAction(
     form.handleSubmit(async (values) => {
       await updateDraft(db, quote.id, getChanges(values));
       onClose();
@@ -60,7 +60,7 @@ export function PricingModal({ quote, focusedName, onClose }) {
         text={isComplete ? formatMoney(totals.totalAmount, quote.currency) : t("quoteEditor.incomplete")}
         isWarning={!isComplete}
       />
-      <Button label={t("common.save")} onPress={save} />
+      <Button label={t("common.save")} onPress={saveForm} />
     </>
   );
   return (
@@ -97,7 +97,7 @@ export function PricingModal({ quote, focusedName, onClose }) {
           suffix={quote.currency}
           nextName="vatPct"
         />
-        <FormField {...getFieldProps("vatPct")} label={t("quoteEditor.vat")} suffix="%" onSubmit={save} />
+        <FormField {...getFieldProps("vatPct")} label={t("quoteEditor.vat")} suffix="%" onSubmit={saveForm} />
       </FieldRow>
     </Sheet>
   );

@@ -29,11 +29,11 @@ function MainButton() {
   const quote = useQuoteFields("status", "superseded");
   const lifecycle = useQuoteLifecycle(quoteId);
   const sharing = useQuoteSharing(quoteId);
-  const [send] = useCompleteQuoteAction(sharing.sendToWhatsApp);
+  const [sendQuote] = useCompleteQuoteAction(sharing.sendToWhatsApp);
 
   function getButtonProps() {
     if (quote.status === "draft") {
-      return { label: t("quoteEditor.send"), icon: "logo-whatsapp", isBusy: sharing.isBusy, onPress: send };
+      return { label: t("quoteEditor.send"), icon: "logo-whatsapp", isBusy: sharing.isBusy, onPress: sendQuote };
     }
     if (quote.superseded) return { label: t("revisions.title"), onPress: lifecycle.showRevisions };
     if (canCloseQuote(quote)) return { label: t("lifecycle.approve"), onPress: lifecycle.markApproved };
@@ -47,12 +47,12 @@ export function QuoteBar() {
   const { t } = useFormat();
   const navigation = useNavigation();
   const { quoteId } = useQuoteStore();
-  const [preview] = useCompleteQuoteAction(() => navigation.navigate("QuotePreview", { quoteId }));
+  const [openPreview] = useCompleteQuoteAction(() => navigation.navigate("QuotePreview", { quoteId }));
   return (
     <BottomBar>
       <QuoteTotal />
       <ButtonRow>
-        <Button label={t("quoteEditor.preview")} variant="secondary" onPress={preview} style={BUTTON_GROW} />
+        <Button label={t("quoteEditor.preview")} variant="secondary" onPress={openPreview} style={BUTTON_GROW} />
         <MainButton />
       </ButtonRow>
     </BottomBar>

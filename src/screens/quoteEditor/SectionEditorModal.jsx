@@ -14,7 +14,7 @@ export function SectionEditorModal({ store, section, onClose }) {
   const { t } = format;
   const form = useValidatedForm(createSectionSchema(format), { description: section?.description ?? "" });
 
-  const [save] = useAction(
+  const [saveForm] = useAction(
     form.handleSubmit(async ({ description }) => {
       if (section) await store.editLine(section.id, { description });
       else await addQuoteLines(db, store.quoteId, [{ kind: "section", description }]);
@@ -25,7 +25,7 @@ export function SectionEditorModal({ store, section, onClose }) {
   return (
     <Sheet
       title={section ? t("quoteEditor.section") : t("quoteEditor.addSection")}
-      footer={<Button label={t("common.save")} onPress={save} />}
+      footer={<Button label={t("common.save")} onPress={saveForm} />}
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
     >
@@ -35,7 +35,7 @@ export function SectionEditorModal({ store, section, onClose }) {
         label={t("quoteEditor.sectionName")}
         hint={t("quoteEditor.sectionHint")}
         autoFocus={!section}
-        onSubmit={save}
+        onSubmit={saveForm}
       />
       {section && <LineActions store={store} line={section} onRemoved={onClose} />}
     </Sheet>

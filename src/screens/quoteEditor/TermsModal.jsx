@@ -21,7 +21,7 @@ export function TermsModal({ quote, onClose }) {
     depositValue: quote.depositValue === "0" ? "" : formatInput(quote.depositValue),
   });
 
-  const [save] = useAction(
+  const [saveForm] = useAction(
     form.handleSubmit(async (values) => {
       await updateDraft(db, quote.id, { ...values, depositType });
       onClose();
@@ -41,7 +41,7 @@ export function TermsModal({ quote, onClose }) {
   return (
     <Sheet
       title={t("quoteEditor.termsAndDeposit")}
-      footer={<Button label={t("common.save")} onPress={save} />}
+      footer={<Button label={t("common.save")} onPress={saveForm} />}
       isTall
       hasUnsavedChanges={form.formState.isDirty || depositType !== quote.depositType}
       onClose={onClose}

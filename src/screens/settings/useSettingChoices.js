@@ -18,7 +18,7 @@ export function useSettingChoices(settings) {
   const showModal = useShowModal();
 
   /** Resolves to whether the prices keep their numbers in `currency`, or to undefined if the user cancels. */
-  async function askAboutPrices(currency) {
+  async function promptToKeepNumbers(currency) {
     const priceCount = await countPricesInCurrency(db, settings.currency);
     if (priceCount === 0) return true;
     return showModal(AlertModal, {
@@ -37,7 +37,7 @@ export function useSettingChoices(settings) {
   const [chooseCurrency] = useAction(async () => {
     const currency = await showModal(CurrencyModal, { value: settings.currency });
     if (!currency || currency === settings.currency) return;
-    const shouldKeepNumbers = await askAboutPrices(currency);
+    const shouldKeepNumbers = await promptToKeepNumbers(currency);
     if (shouldKeepNumbers === undefined) return;
     await changeCurrency(app, { currency, shouldKeepNumbers });
     showToast(t("settings.currencyChanged", { currency }), { message: t("settings.currencyChangedHint") });

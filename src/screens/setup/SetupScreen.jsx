@@ -68,7 +68,7 @@ export function SetupScreen() {
   }
 
   // The navigator replaces this screen with Home once the trade is saved.
-  const [save, isSaving] = useAction(
+  const [saveForm, isSaving] = useAction(
     form.handleSubmit(async (values) => {
       const { regionCode } = services.device.getLocale();
       const { isSeeded } = await completeSetup(app, {
@@ -84,7 +84,7 @@ export function SetupScreen() {
       <Text variant="secondary" isCentered aria-live="polite" maxFontSizeMultiplier={1.4}>
         {describeChoices(tradeCode, currency, t)}
       </Text>
-      <Button label={t("common.save")} isDisabled={!tradeCode || !currency} isBusy={isSaving} onPress={save} />
+      <Button label={t("common.save")} isDisabled={!tradeCode || !currency} isBusy={isSaving} onPress={saveForm} />
     </BottomBar>
   );
 

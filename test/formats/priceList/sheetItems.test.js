@@ -111,7 +111,7 @@ describe("currencies", () => {
     ["a column with an unknown title beside it", ["Name;Unit;Price;Kur", "Rail;m;12;€"]],
     ["a column titled Döviz kodu", ["Döviz kodu;Name;Unit;Price", "EUR;Rail;m;12"]],
     ["a column titled Para Br.", ["Para Br.;Name;Unit;Price", "EUR;Rail;m;12"]],
-  ])("holds back a price that %s marks as another currency", async (description, lines) => {
+  ])("rejects a price that %s marks as another currency", async (description, lines) => {
     const { rowErrors } = await readLines(lines);
     expect(rowErrors).toContainEqual(expect.objectContaining({ name: "Rail", code: "otherCurrency", text: "EUR" }));
   });

@@ -20,7 +20,7 @@ test("a stored number with three decimals is not ambiguous", async () => {
   expect((await parsePriceCell(1.255)).items).toMatchObject([{ unitPrice: "1.255" }]);
 });
 
-test("binary noise in a stored number is removed", async () => {
+test("floating-point error in a stored number is removed", async () => {
   expect((await parsePriceCell({ number: "5323.5400000000009" })).items).toMatchObject([{ unitPrice: "5323.54" }]);
 });
 

@@ -7,10 +7,10 @@ export function AnnotationLayers({ canvasState, scene }) {
   const { shapes, selectedId, drag } = canvasState;
   const draggedId = useDerivedValue(() => drag.get()?.original?.id ?? null);
 
-  const restingPicture = useDerivedValue(() => {
+  const staticPicture = useDerivedValue(() => {
     const hiddenId = draggedId.get();
-    const restingShapes = shapes.get().filter((shape) => shape.id !== hiddenId);
-    return createPicture((canvas) => drawShapes(canvas, restingShapes, scene, hiddenId ?? selectedId.get()));
+    const staticShapes = shapes.get().filter((shape) => shape.id !== hiddenId);
+    return createPicture((canvas) => drawShapes(canvas, staticShapes, scene, hiddenId ?? selectedId.get()));
   });
 
   const draggedPicture = useDerivedValue(() => {
@@ -20,7 +20,7 @@ export function AnnotationLayers({ canvasState, scene }) {
 
   return (
     <>
-      <Picture picture={restingPicture} />
+      <Picture picture={staticPicture} />
       <Picture picture={draggedPicture} />
     </>
   );

@@ -5,12 +5,12 @@ import { useFormat } from "../../../state/appContext";
 import { sizes } from "../../../theme/tokens";
 
 // In scene units.
-const STEP = 12;
+const MOVE_STEP = 12;
 const MOVE_OFFSETS = {
-  moveLeft: { x: -STEP, y: 0 },
-  moveRight: { x: STEP, y: 0 },
-  moveUp: { x: 0, y: -STEP },
-  moveDown: { x: 0, y: STEP },
+  moveLeft: { x: -MOVE_STEP, y: 0 },
+  moveRight: { x: MOVE_STEP, y: 0 },
+  moveUp: { x: 0, y: -MOVE_STEP },
+  moveDown: { x: 0, y: MOVE_STEP },
 };
 
 // A target stays inside the view, because a screen reader skips an element that is clipped away.

@@ -5,13 +5,17 @@ import { getMagnifierCenter, getViewPoint, getViewScale } from "../../../domain/
 import { photoColors } from "../../../theme/photoColors";
 import { PhotoImage } from "./PhotoImage";
 
-const RADIUS = 52;
+const LENS_RADIUS = 52;
 const MAGNIFICATION = 2.5;
-const LENS_CLIP = { rect: { x: -RADIUS, y: -RADIUS, width: 2 * RADIUS, height: 2 * RADIUS }, rx: RADIUS, ry: RADIUS };
+const LENS_CLIP = {
+  rect: { x: -LENS_RADIUS, y: -LENS_RADIUS, width: 2 * LENS_RADIUS, height: 2 * LENS_RADIUS },
+  rx: LENS_RADIUS,
+  ry: LENS_RADIUS,
+};
 const CROSSHAIR_PATH = "M-18 0H-4M4 0H18M0 -18V-4M0 4V18";
 // Outside the view, where Skia skips the drawing.
 const HIDDEN_LENS = {
-  center: { x: -4 * RADIUS, y: 0 },
+  center: { x: -4 * LENS_RADIUS, y: 0 },
   focus: { x: 0, y: 0 },
   scale: 1,
   color: photoColors.foreground,
@@ -26,7 +30,7 @@ export function Magnifier({ canvasState, frame, image }) {
     if (current?.part !== "start" && current?.part !== "end") return HIDDEN_LENS;
     const focus = getLinePoints(current.shape, frame.scene)[current.part];
     return {
-      center: getMagnifierCenter(getViewPoint(focus, viewport.get(), frame), RADIUS, frame.view),
+      center: getMagnifierCenter(getViewPoint(focus, viewport.get(), frame), LENS_RADIUS, frame.view),
       focus,
       scale: getViewScale(viewport.get(), frame) * MAGNIFICATION,
       color: current.shape.color,
@@ -44,9 +48,9 @@ export function Magnifier({ canvasState, frame, image }) {
 
   return (
     <Group transform={lensTransform}>
-      <Circle cx={0} cy={0} r={RADIUS + 4.5} color={color} />
-      <Circle cx={0} cy={0} r={RADIUS + 2} color={photoColors.foreground} />
-      <Circle cx={0} cy={0} r={RADIUS} color={photoColors.backdrop} />
+      <Circle cx={0} cy={0} r={LENS_RADIUS + 4.5} color={color} />
+      <Circle cx={0} cy={0} r={LENS_RADIUS + 2} color={photoColors.foreground} />
+      <Circle cx={0} cy={0} r={LENS_RADIUS} color={photoColors.backdrop} />
       <Group clip={LENS_CLIP}>
         <Group transform={photoTransform}>
           <PhotoImage image={image} scene={frame.scene} />

@@ -58,7 +58,7 @@ export function createLongPressGesture({ viewport, shapes, drag, touchStart }, f
 
 /**
  * One finger moves the annotation under it. On the bare photo it draws a line with the dimension tool, and pans with
- * the others. React hears of a drag only when it is released.
+ * the others. React state is updated only when the drag ends.
  */
 export function createDragGesture(canvasState, frame, { tool, nextColor, onMove, onAdd }) {
   const { viewport, shapes, selectedId, drag, touchStart, reportViewport } = canvasState;

@@ -60,7 +60,7 @@ export function AnnotationModal({ annotation, measurements, isNew, shouldStartLi
     else setSource("typed");
   }
 
-  const submit = form.handleSubmit(closeWithContent);
+  const submitForm = form.handleSubmit(closeWithContent);
   const sources = [
     { value: "typed", label: t("annotation.typed") },
     { value: "linked", label: t("annotation.linked") },
@@ -77,7 +77,7 @@ export function AnnotationModal({ annotation, measurements, isNew, shouldStartLi
         />
       )}
       {source === "typed" && (
-        <Button label={isNew ? t("common.add") : t("common.done")} style={BUTTON_GROW} onPress={submit} />
+        <Button label={isNew ? t("common.add") : t("common.done")} style={BUTTON_GROW} onPress={submitForm} />
       )}
     </ButtonRow>
   );
@@ -95,7 +95,7 @@ export function AnnotationModal({ annotation, measurements, isNew, shouldStartLi
       onClose={onClose}
     >
       {source === "typed" ? (
-        <TypedFields form={form} isLabel={isLabel} shouldFocus={isNew} onSubmit={submit} />
+        <TypedFields form={form} isLabel={isLabel} shouldFocus={isNew} onSubmit={submitForm} />
       ) : (
         <>
           <Links annotation={annotation} measurements={measurements} onLink={closeWithLink} />

@@ -13,7 +13,7 @@ function createSource(file, sheetIndex = file.sheetIndex) {
 
 /**
  * Holds the `source` of an import (`{ file, sheetIndex, sheet, columns, answers }`) and its `preview`.
- * `progress` is a fraction while either is being worked out, and otherwise null.
+ * `progress` is a fraction while either is being computed, and otherwise null.
  */
 export function usePriceImport() {
   const app = useApp();

@@ -56,7 +56,7 @@ function KitEditor({ kit, navigation }) {
     navigation.goBack();
   }
 
-  const [save, isSaving] = useAction(
+  const [saveForm, isSaving] = useAction(
     form.handleSubmit(async (values) => {
       await (kit.id ? updateKit(db, kit.id, values) : createKit(db, values));
       leaveScreen();
@@ -95,7 +95,7 @@ function KitEditor({ kit, navigation }) {
       }
       footer={
         <BottomBar>
-          <Button label={t("common.save")} isBusy={isSaving} onPress={save} />
+          <Button label={t("common.save")} isBusy={isSaving} onPress={saveForm} />
         </BottomBar>
       }
     >
