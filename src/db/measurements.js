@@ -80,6 +80,25 @@ export async function listQuoteMeasurements(db, quoteId) {
   return rows.map(decodeMeasurement);
 }
 
+/** Returns the measurements that the photo's annotations are linked to. */
+export async function listPhotoMeasurements(db, photoId) {
+  const rows = await db.getAll(
+    "SELECT * FROM measurements WHERE id IN (SELECT measurementId FROM photoAnnotations WHERE photoId = ?)",
+    [photoId],
+  );
+  return rows.map(decodeMeasurement);
+}
+
+/** Returns the measurements that an annotation on any of the job's photos is linked to. */
+export async function listJobPhotoMeasurements(db, jobId) {
+  const rows = await db.getAll(
+    `SELECT * FROM measurements
+     WHERE id IN (SELECT measurementId FROM photos JOIN photoAnnotations ON photoId = photos.id WHERE photos.jobId = ?)`,
+    [jobId],
+  );
+  return rows.map(decodeMeasurement);
+}
+
 /** Returns a page of all measurements, newest job first, with the fields that name the job and customer. */
 export async function listMeasurements(db, { query, after, limit }) {
   const search = buildSearchCondition(

@@ -111,14 +111,16 @@ export function deleteQuoteLine(db, lineId) {
 export function reorderQuoteLines(db, quoteId, lineIds) {
   return db.runInTransaction(async (tx) => {
     const draft = await requireDraft(tx, quoteId);
-    const rows = await tx.getAll("SELECT id, position FROM quoteLines WHERE quoteId = ?", [quoteId]);
-    const positions = new Map(lineIds.map((id, index) => [id, index]));
-    if (lineIds.length !== rows.length || !rows.every((row) => positions.has(row.id))) {
+    const rows = await tx.getAll("SELECT id FROM quoteLines WHERE quoteId = ?", [quoteId]);
+    const listedIds = new Set(lineIds);
+    if (lineIds.length !== rows.length || !rows.every((row) => listedIds.has(row.id))) {
       throw new Error(`lineIds must list each of the ${rows.length} lines of quote ${quoteId} once`);
     }
-    for (const { id, position } of rows) {
-      if (position !== positions.get(id)) await updateRow(tx, "quoteLines", id, { position: positions.get(id) });
-    }
+    await tx.run(
+      `UPDATE quoteLines SET position = item.key FROM json_each(?) AS item
+       WHERE quoteLines.id = item.value AND position <> item.key`,
+      [JSON.stringify(lineIds)],
+    );
     await saveDraftChanges(tx, draft, {});
   });
 }

@@ -1,8 +1,12 @@
 import Big from "big.js";
 import { AppError } from "./appError";
 import { getPctFactor } from "./decimal";
+import { memoizeByKey } from "./memoize";
 
 const ZERO = new Big(0);
+
+// Lines share a few waste percentages, and a factor costs more to calculate than the rest of a line.
+const getWasteFactor = memoizeByKey(getPctFactor);
 
 /** Multiplies instead of dividing by 100, because big.js rounds quotients and never rounds products. */
 function calculatePercentage(amount, pct) {
@@ -27,7 +31,7 @@ export function calculateLineTotal(line) {
   if (isSection(line) || isUnpricedLine(line)) return null;
   const amount = new Big(line.quantity).times(line.unitPrice);
   const hasWaste = Number(line.wastePct ?? 0) !== 0;
-  return hasWaste ? amount.times(getPctFactor(line.wastePct)) : amount;
+  return hasWaste ? amount.times(getWasteFactor(String(line.wastePct))) : amount;
 }
 
 /** Resolves a discount or deposit, of type "pct" or "amount", to an amount of at most `baseAmount`. */

@@ -1,20 +1,13 @@
 import Big from "big.js";
 import { parseCalendarDate } from "../domain/calendarDate";
 import { roundMoney, roundQuantity } from "../domain/decimal";
+import { memoizeByKey } from "../domain/memoize";
 import { formatDecimalInput, getSeparators } from "../domain/numberInput";
 import { hasFixedDecimals } from "../domain/units";
 import { getTranslator } from "./translator";
 
 const MINUS_SIGN = "−";
 const NO_BREAK_SPACE = "\u00a0";
-
-function memoizeByKey(computeValue) {
-  const cache = new Map();
-  return (key) => {
-    if (!cache.has(key)) cache.set(key, computeValue(key));
-    return cache.get(key);
-  };
-}
 
 // Intl.NumberFormat takes binary floating point, so it supplies only the separators and the currency's position.
 function createNumberFormats(locale) {

@@ -119,6 +119,14 @@ describe("reorderQuoteLines", () => {
     expect(await listDescriptions()).toEqual(["Fitting", "Glass panel"]);
   });
 
+  test("moves any number of lines with one statement", async () => {
+    const queries = app.services.sqlite.recordQueries();
+
+    await reorderQuoteLines(db, quoteId, [fittingLine.id, glassLine.id]);
+
+    expect(queries.filter(({ sql }) => sql.startsWith("UPDATE quoteLines"))).toHaveLength(1);
+  });
+
   test("refuses a list that repeats a line in place of another", async () => {
     await expect(reorderQuoteLines(db, quoteId, [glassLine.id, glassLine.id])).rejects.toThrow("lineIds must list");
   });

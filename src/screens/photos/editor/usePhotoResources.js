@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { getAnnotatedPhoto } from "../../../db/annotatedPhotos";
 import { getJob } from "../../../db/jobs";
+import { listJobMeasurements } from "../../../db/measurements";
 import { loadAnnotationFonts } from "../../../drawing/annotationFonts";
 import { loadPhotoImage } from "../../../drawing/photoImage";
 import { useApp } from "../../../state/appContext";
@@ -9,13 +10,15 @@ async function loadResources(db, files, photoId) {
   const annotatedPhoto = await getAnnotatedPhoto(db, photoId);
   if (!annotatedPhoto) return null;
   const job = await getJob(db, annotatedPhoto.photo.jobId);
+  // An annotation can be linked to any of the job's measurements.
+  const measurements = await listJobMeasurements(db, job.id);
   const fonts = await loadAnnotationFonts(files);
   // The image is loaded last, so that no later failure can leave it undisposed.
   const imageResult = await loadPhotoImage(files, annotatedPhoto.photo.filePath).then(
     (image) => ({ image }),
     (imageError) => ({ imageError }),
   );
-  return { annotatedPhoto, job, fonts, ...imageResult };
+  return { annotatedPhoto: { ...annotatedPhoto, measurements }, job, fonts, ...imageResult };
 }
 
 /**
