@@ -3,16 +3,19 @@ import { createFormat } from "../../src/i18n/format";
 const LOCALE_BY_LANGUAGE = { en: "en-GB", tr: "tr-TR" };
 const FIXED_NOW = "2026-03-15T10:00:00";
 
+// Longer than DOUBLE_TAP_MS of src/state/useAction.js, within which the app ignores a second press.
+const MIN_PRESS_INTERVAL_MS = 350;
+
 /** Resolves once the page has had no query and no DOM change for a while, or after a limit if it keeps animating. */
 export function waitUntilIdle(page) {
   return page.evaluate(async () => {
-    const [quietMs, timeoutMs] = [250, 5000];
+    const [idleMs, timeoutMs] = [250, 5000];
     const startedAt = performance.now();
     let changedAt = startedAt;
     const markChange = () => (changedAt = performance.now());
     const observer = new MutationObserver(markChange);
     observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
-    while (performance.now() - changedAt < quietMs && performance.now() - startedAt < timeoutMs) {
+    while (performance.now() - changedAt < idleMs && performance.now() - startedAt < timeoutMs) {
       await new Promise(requestAnimationFrame);
       if (window.tapeline.services.sqlite.pendingQueryCount > 0) markChange();
     }
@@ -49,7 +52,7 @@ function createControls(page, language, ids) {
     findControl,
     async press(name) {
       await findControl(name).click();
-      await waitUntilIdle(page);
+      await Promise.all([waitUntilIdle(page), page.waitForTimeout(MIN_PRESS_INTERVAL_MS)]);
     },
     fill: (name, text) =>
       getTopmost(

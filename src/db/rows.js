@@ -1,3 +1,5 @@
+import { splitIntoChunks } from "../domain/chunkedWork";
+
 const MAX_PARAMS_PER_STATEMENT = 4000;
 
 function encodeValue(value) {
@@ -13,8 +15,7 @@ export function insertRows(db, table, rows) {
     const columns = Object.keys(rows[0]);
     const placeholders = `(${columns.map(() => "?").join(", ")})`;
     const batchSize = Math.floor(MAX_PARAMS_PER_STATEMENT / columns.length);
-    for (let start = 0; start < rows.length; start += batchSize) {
-      const batch = rows.slice(start, start + batchSize);
+    for (const batch of splitIntoChunks(rows, batchSize)) {
       await tx.run(
         `INSERT INTO ${table} (${columns.join(", ")}) VALUES ${batch.map(() => placeholders).join(", ")}`,
         batch.flatMap((row) => columns.map((column) => encodeValue(row[column]))),

@@ -1,3 +1,4 @@
+import { truncateText } from "../domain/truncateText";
 import { createRawMarkup, html, quoteCssString } from "./markup";
 import { FONT_STYLE, PAGE_STYLES, PRINT_COLORS } from "./pageStyles";
 
@@ -33,11 +34,6 @@ function buildPageRule({ top, right, bottom, left }, footerText, format) {
 @media print { .footer { display: none; } }`;
 }
 
-function shortenFooterName(name) {
-  const characters = Array.from(name);
-  return characters.length > MAX_FOOTER_NAME_LENGTH ? `${characters.slice(0, MAX_FOOTER_NAME_LENGTH).join("")}…` : name;
-}
-
 /**
  * Returns a complete, self-contained HTML document around the markup `content`.
  *
@@ -46,7 +42,10 @@ function shortenFooterName(name) {
  * where the print engine applies the margins itself and has no margin boxes.
  */
 export function renderPage({ title, footerParts, styles, content }, { format, fonts, pageMargins }) {
-  const footerText = footerParts.filter(Boolean).map(shortenFooterName).join(" · ");
+  const footerText = footerParts
+    .filter(Boolean)
+    .map((part) => truncateText(part, MAX_FOOTER_NAME_LENGTH))
+    .join(" · ");
   const pageRule = pageMargins ? buildPageRule(pageMargins, footerText, format) : "";
   return html`<!doctype html>
     <html lang="${format.language}">

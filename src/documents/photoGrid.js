@@ -1,4 +1,5 @@
 import { getSceneSize, SCENE_BOX } from "../domain/annotationGeometry";
+import { splitIntoChunks } from "../domain/chunkedWork";
 import { createRawMarkup, html } from "./markup";
 
 const PHOTOS_PER_ROW = 2;
@@ -16,10 +17,7 @@ function renderPhotoRow(photos) {
 /** @param photos `[{ uri, width, height }]`, where `uri` is a data URI */
 export function renderPhotoGrid(photos, format) {
   if (photos.length === 0) return null;
-  const rows = [];
-  for (let start = 0; start < photos.length; start += PHOTOS_PER_ROW) {
-    rows.push(renderPhotoRow(photos.slice(start, start + PHOTOS_PER_ROW)));
-  }
+  const rows = splitIntoChunks(photos, PHOTOS_PER_ROW).map(renderPhotoRow);
   // WebKit ignores break-after, so the heading is kept with the first row by a shared container.
   return html`<section class="part unbroken">
       <h2>${format.t("documents.photos")}</h2>

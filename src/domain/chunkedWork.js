@@ -5,6 +5,12 @@ export function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
+/** Splits `values` into consecutive arrays of `chunkLength`. The last one may be shorter. */
+export function splitIntoChunks(values, chunkLength) {
+  const chunkCount = Math.ceil(values.length / chunkLength);
+  return Array.from({ length: chunkCount }, (_, index) => values.slice(index * chunkLength, (index + 1) * chunkLength));
+}
+
 /** Awaits `processChunk` for each consecutive slice of `values`, and reports the completed fraction between slices. */
 export async function forEachChunk(values, processChunk, onProgress) {
   for (let start = 0; start < values.length; start += CHUNK_LENGTH) {

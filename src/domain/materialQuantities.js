@@ -1,13 +1,12 @@
 import Big from "big.js";
 import { getPctFactor, roundQuantity } from "./decimal";
 import { isSection } from "./quoteTotals";
-
-const TIME_UNITS = ["hour", "day"];
+import { isTimeUnit } from "./units";
 
 /** A free-text line has no `itemKind`, so it counts as material unless its unit is one of time. */
 function isMaterialLine(line) {
   if (isSection(line) || line.isOptional) return false;
-  return line.itemKind ? line.itemKind === "material" : !TIME_UNITS.includes(line.unit);
+  return line.itemKind ? line.itemKind === "material" : !isTimeUnit(line.unit);
 }
 
 /**

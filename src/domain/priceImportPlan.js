@@ -2,8 +2,8 @@ import Big from "big.js";
 import { forEachChunk } from "./chunkedWork";
 import { getItemPrice } from "./priceItem";
 import { normalizeSearchText } from "./searchText";
+import { isTimeUnit } from "./units";
 
-const LABOUR_UNITS = ["hour", "day"];
 const DECIMAL_FIELDS = ["unitPrice", "wastePct", "minimumQuantity"];
 const COMPARED_FIELDS = [...DECIMAL_FIELDS, "kind", "active"];
 
@@ -33,7 +33,7 @@ function buildNewItem({ name, unit, kind, unitPrice, wastePct, minimumQuantity, 
   return {
     name,
     unit,
-    kind: kind ?? (LABOUR_UNITS.includes(unit) ? "labour" : "material"),
+    kind: kind ?? (isTimeUnit(unit) ? "labour" : "material"),
     unitPrice,
     currency,
     wastePct: wastePct ?? "0",

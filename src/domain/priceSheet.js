@@ -1,3 +1,5 @@
+import { truncateText } from "./truncateText";
+
 // A sheet of a price list file has a `header` of titles and `rows` of `{ rowNumber, cells }`. A cell is a trimmed
 // string, or `{ number, symbol }` for a number stored as such in a workbook: a decimal string, and the currency or
 // percent sign of the cell's number format, or "".
@@ -23,15 +25,14 @@ export function getCellText(cell = "") {
   return typeof cell === "string" ? cell : cell.number;
 }
 
-function shortenText(text) {
-  const line = text.replace(/\s+/g, " ");
-  return line.length > MAX_LABEL_LENGTH ? `${line.slice(0, MAX_LABEL_LENGTH)}…` : line;
+function formatLabel(text) {
+  return truncateText(text.replace(/\s+/g, " "), MAX_LABEL_LENGTH);
 }
 
 /** Returns the first text in the column `columnIndex`, or "". */
 export function getColumnSample({ rows }, columnIndex) {
   const texts = rows.slice(0, SAMPLE_ROW_COUNT).map(({ cells }) => getCellText(cells[columnIndex]));
-  return shortenText(texts.find(Boolean) ?? "");
+  return formatLabel(texts.find(Boolean) ?? "");
 }
 
 function getColumnLetters(columnIndex) {
@@ -42,7 +43,7 @@ function getColumnLetters(columnIndex) {
 /** Returns the column's title or, without one, its spreadsheet letters and first text. */
 export function getColumnTitle(sheet, columnIndex) {
   const title = sheet.header[columnIndex];
-  return title ? shortenText(title) : `${getColumnLetters(columnIndex)} (${getColumnSample(sheet, columnIndex)})`;
+  return title ? formatLabel(title) : `${getColumnLetters(columnIndex)} (${getColumnSample(sheet, columnIndex)})`;
 }
 
 /** Returns the indexes of the columns that have a title or any text. */

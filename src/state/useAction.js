@@ -6,8 +6,8 @@ import { showErrorToast } from "./toasts";
 export const DOUBLE_TAP_MS = 300;
 
 /**
- * Returns `[runAction, isRunning]` for the async `action`. `runAction` ignores a double tap, shows a thrown error to the user,
- * and resolves to the action's result, or to undefined if it was ignored or failed.
+ * Returns `[runAction, isRunning]` for the async `action`. `runAction` ignores a double tap, shows a thrown error
+ * to the user, and resolves to the action's result, or to undefined if it was ignored or failed.
  */
 export function useAction(action) {
   const { t } = useFormat();

@@ -5,13 +5,11 @@ import { listQuoteLines } from "../../src/db/quoteLines";
 import { findOrCreateJobDraft } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
 import { typeFields, typeOnKeypad } from "../support/keypad";
-import { createTestJob } from "../support/measurementFixtures";
+import { createTestJob, FRONT } from "../support/measurementFixtures";
 import { createTestItem } from "../support/priceItems";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
 import { fillIn, tap } from "../support/user";
-
-const FRONT = { shape: "rectangle", label: "Front", dimensions: { a: "120", b: "250" }, pieceCount: 3 };
 
 let app;
 let jobId;

@@ -106,9 +106,13 @@ describe("the reminder on Home", () => {
     expect(screen.queryByText("Time for a backup")).toBeNull();
   });
 
-  test("appears after 30 days, and goes once a backup is saved", async () => {
+  test("appears after 30 days", async () => {
     await renderApp(await createAppChangedOn(new Date(2026, 1, 13)));
     expect(screen.getByText("Time for a backup")).toBeOnTheScreen();
+  });
+
+  test("is hidden once a backup is saved", async () => {
+    await renderApp(await createAppChangedOn(new Date(2026, 1, 13)));
     await tap("Back up now");
     await tap("Yes, it is saved");
     expect(screen.queryByText("Time for a backup")).toBeNull();

@@ -58,11 +58,16 @@ describe("the editor", () => {
     return app;
   }
 
-  test("opens the new customer's card, and the list then shows them", async () => {
+  test("opens the new customer's card", async () => {
     await startNewCustomer();
     await fillIn("Address", "12 Park Road");
     await tap("Save");
     expect(screen.getByText("12 Park Road")).toBeOnTheScreen();
+  });
+
+  test("adds the new customer to the list", async () => {
+    await startNewCustomer();
+    await tap("Save");
     await tap("Back");
     expect(screen.getByRole("button", { name: "Hill School" })).toBeOnTheScreen();
   });
@@ -74,10 +79,15 @@ describe("the editor", () => {
     expect(screen.getByText("Fill this in.")).toBeOnTheScreen();
   });
 
-  test("warns that a number exists, and still saves", async () => {
-    const { db } = await startNewCustomer();
+  test("warns that a number exists", async () => {
+    await startNewCustomer();
     await fillIn("Phone", "+90 555 000 0000");
     expect(screen.getByText("Ayşe Işık already has this number.")).toBeOnTheScreen();
+  });
+
+  test("saves a number that exists", async () => {
+    const { db } = await startNewCustomer();
+    await fillIn("Phone", "+90 555 000 0000");
     await tap("Save");
     expect(await db.getAll("SELECT id FROM customers")).toHaveLength(2);
   });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { getQuote } from "../../src/db/quotes";
 import { getDocumentText } from "../support/documentText";
-import { CHECK_5_PRICING, chooseMenuItem, openDraft } from "../support/quoteEditor";
+import { SAMPLE_PRICING, chooseMenuItem, openDraft } from "../support/quoteEditor";
 import { FITTING_LINE, GLASS_LINE } from "../support/quoteFixtures";
 import { tap } from "../support/user";
 
@@ -9,7 +9,7 @@ const LINES = [{ kind: "section", description: "Balcony" }, GLASS_LINE, FITTING_
 
 /** Turns on `option` in the editor's PDF options, sends the quote and returns the text of what was printed. */
 async function sendWithOption(option) {
-  const { services } = await openDraft({ ...CHECK_5_PRICING, lines: LINES });
+  const { services } = await openDraft({ ...SAMPLE_PRICING, lines: LINES });
   await tap("PDF options");
   await tap(option);
   await tap("Done");

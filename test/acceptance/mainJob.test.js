@@ -1,14 +1,13 @@
 import { screen } from "@testing-library/react-native";
-import { createPriceItem } from "../../src/db/priceItems";
 import { createTestApp } from "../support/createTestApp";
 import { typeFields } from "../support/keypad";
+import { createTestItem } from "../support/priceItems";
 import { renderApp } from "../support/renderApp";
 import { fillIn, getTapCount, pressReturnKey, tap } from "../support/user";
 
 test("the short path from Home to the share hand-off takes at most 9 taps", async () => {
   const app = await createTestApp();
-  const glassPanel = { name: "Glass panel", kind: "material", unit: "m2", unitPrice: "1000", currency: "TRY" };
-  await createPriceItem(app.db, glassPanel);
+  await createTestItem(app.db, { name: "Glass panel", unitPrice: "1000" });
   const { services } = await renderApp(app);
   const initialTapCount = getTapCount();
 

@@ -3,12 +3,10 @@ import { seedTrade } from "../../src/actions/seedTrade";
 import { createMeasurement, getMeasurement, listMeasurements } from "../../src/db/measurements";
 import { createTestApp } from "../support/createTestApp";
 import { typeFields, typeOnKeypad } from "../support/keypad";
-import { createTestJob } from "../support/measurementFixtures";
+import { createTestJob, FRONT } from "../support/measurementFixtures";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
 import { doubleTap, fillIn, tap } from "../support/user";
-
-const FRONT = { shape: "rectangle", label: "Front", dimensions: { a: "120", b: "250" }, pieceCount: 3 };
 
 let app;
 

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { createPriceItem } from "../../src/db/priceItems";
 import { createTestApp } from "../support/createTestApp";
 import { getDocumentText } from "../support/documentText";
 import { typeFields } from "../support/keypad";
+import { createTestItem } from "../support/priceItems";
 import { renderApp } from "../support/renderApp";
 import { fillIn, pressReturnKey, tap } from "../support/user";
 
@@ -23,13 +23,7 @@ afterEach(() => Object.assign(globalThis, originalApis));
 test("acceptance check 10: with no network, a customer, a measurement and a quote save and the PDF is shared", async () => {
   const openConnection = disableNetwork();
   const app = await createTestApp();
-  await createPriceItem(app.db, {
-    name: "Glass panel",
-    kind: "material",
-    unit: "m2",
-    unitPrice: "1000",
-    currency: "TRY",
-  });
+  await createTestItem(app.db, { name: "Glass panel", unitPrice: "1000" });
   const { db, services } = await renderApp(app);
 
   await tap("New quote");

@@ -4,6 +4,7 @@ import { Profiler } from "react";
 import { createMeasurement } from "../../src/db/measurements";
 import { listPhotoAnnotations } from "../../src/db/photoAnnotations";
 import { listJobPhotos } from "../../src/db/photos";
+import { FRONT } from "../support/measurementFixtures";
 import {
   addLabel,
   dragOnPhoto,
@@ -21,7 +22,6 @@ import { fillIn, tap } from "../support/user";
 
 const DOOR_LABEL = { x: 0.5, y: 0.5, text: "Door" };
 const WIDTH_LINE = { x: 0.1, y: 0.25, endX: 0.9, endY: 0.25, lengthCm: "360" };
-const FRONT = { shape: "rectangle", label: "Front", dimensions: { a: "120", b: "250" }, pieceCount: 3 };
 
 /** Opens a photo whose job has the measurement FRONT. */
 async function openEditor(annotations = [], { isFromMeasurement = false } = {}) {

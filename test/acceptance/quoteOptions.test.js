@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { getQuote } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
-import { CHECK_5_PRICING, chooseMenuItem, openDraft, openQuote } from "../support/quoteEditor";
+import { getDocumentText } from "../support/documentText";
+import { SAMPLE_PRICING, chooseMenuItem, openDraft, openQuote } from "../support/quoteEditor";
 import { createSentFixture, FITTING_LINE, GLASS_LINE } from "../support/quoteFixtures";
 import { fillIn, tap } from "../support/user";
 
@@ -10,11 +11,7 @@ const BATHROOM = { kind: "section", description: "Bathroom" };
 
 async function getPreviewText() {
   await tap("Preview");
-  const { html } = (await screen.findByTestId("documentView")).props;
-  return html
-    .slice(html.indexOf("<body"))
-    .replace(/<[^>]+>/g, " ")
-    .replace(/\s+/g, " ");
+  return getDocumentText((await screen.findByTestId("documentView")).props.html);
 }
 
 async function agreeTotal(text) {
@@ -68,7 +65,7 @@ test("quote option optional lines: accepting one makes a revision in which it co
 });
 
 test("quote option deposit: a percentage splits the total into deposit and balance", async () => {
-  await openDraft(CHECK_5_PRICING);
+  await openDraft(SAMPLE_PRICING);
   await tap("Terms and deposit");
   await fillIn("Deposit", "30");
   await tap("Save");
@@ -77,7 +74,7 @@ test("quote option deposit: a percentage splits the total into deposit and balan
 });
 
 test("quote option deposit: an amount is printed with the balance and the quote's own terms", async () => {
-  await openDraft(CHECK_5_PRICING);
+  await openDraft(SAMPLE_PRICING);
   await tap("Terms and deposit");
   await tap("TRY");
   await fillIn("Deposit", "5000");
@@ -89,7 +86,7 @@ test("quote option deposit: an amount is printed with the balance and the quote'
 });
 
 test("quote option agreed total: 14 000 sets the discount that gives exactly that total", async () => {
-  await openDraft(CHECK_5_PRICING);
+  await openDraft(SAMPLE_PRICING);
   await agreeTotal("14 000");
   await tap("Set the discount");
   expect(screen.getByLabelText("Discount: −713.33")).toBeOnTheScreen();
@@ -99,13 +96,13 @@ test("quote option agreed total: 14 000 sets the discount that gives exactly tha
 });
 
 test("quote option agreed total: it shows what is left above the user's own prices", async () => {
-  await openDraft(CHECK_5_PRICING);
+  await openDraft(SAMPLE_PRICING);
   await agreeTotal("14000");
   expect(screen.getByLabelText("Left above your prices: 1,266.67")).toBeOnTheScreen();
 });
 
 test("quote option agreed total: a figure below the user's own prices gets a warning", async () => {
-  await openDraft(CHECK_5_PRICING);
+  await openDraft(SAMPLE_PRICING);
   await agreeTotal("12000");
   expect(screen.getByText("This is ₺400.00 below your own prices.")).toBeOnTheScreen();
 });
@@ -114,7 +111,7 @@ test.each([
   ["15000", "That is above the total without a discount, ₺14,856.00. Raise the margin instead."],
   ["599", "That is below delivery with its VAT, ₺600.00."],
 ])("quote option agreed total: %s is refused with the limit", async (text, message) => {
-  await openDraft(CHECK_5_PRICING);
+  await openDraft(SAMPLE_PRICING);
   await agreeTotal(text);
   await tap("Set the discount");
   expect(screen.getByText(message)).toBeOnTheScreen();
@@ -122,7 +119,7 @@ test.each([
 
 test("quote option agreed total: saving the pricing form unchanged keeps the unrounded discount", async () => {
   const discountValue = "713.33333333333333333333";
-  const { db, quoteId } = await openDraft({ ...CHECK_5_PRICING, discountType: "amount", discountValue });
+  const { db, quoteId } = await openDraft({ ...SAMPLE_PRICING, discountType: "amount", discountValue });
   await tap(/^Discount/);
   await tap("Save");
   expect((await getQuote(db, quoteId)).discountValue).toBe(discountValue);

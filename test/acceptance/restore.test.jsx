@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { strToU8 } from "fflate";
 import { reconcileExpiryNotifications } from "../../src/actions/expiryNotifications";
 import { createBackupBytes } from "../support/backup/archives";
@@ -62,9 +62,7 @@ test("a restore rebuilds the notifications", async () => {
   await tap("Replace with the backup");
   await expectHomeWith("Harbour Café");
   const expected = [{ date: new Date(2026, 2, 26, 9, 0), body: expect.stringContaining("Harbour Café") }];
-  await waitFor(async () => expect(await app.services.notifications.listScheduled()).toMatchObject(expected), {
-    timeout: 10_000,
-  });
+  expect(await app.services.notifications.listScheduled()).toMatchObject(expected);
 });
 
 test("declining the restore keeps the current quotes", async () => {

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { seedTrade } from "../../src/actions/seedTrade";
-import { createPriceItem, getPriceItem } from "../../src/db/priceItems";
+import { getPriceItem } from "../../src/db/priceItems";
 import { getSettings } from "../../src/db/settings";
 import { createTestApp } from "../support/createTestApp";
+import { createTestItem } from "../support/priceItems";
 import { openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
 import { fillIn, tap } from "../support/user";
@@ -113,8 +114,7 @@ test.each([
 });
 
 describe("changing the currency", () => {
-  const addPricedItem = ({ db }) =>
-    createPriceItem(db, { name: "Glass", kind: "material", unit: "m2", unitPrice: "1000", currency: "TRY" });
+  const addPricedItem = ({ db }) => createTestItem(db, { name: "Glass", unitPrice: "1000" });
 
   test("asks nothing when there are no prices", async () => {
     await openSettings();
@@ -155,11 +155,17 @@ test("the country is chosen from a list", async () => {
 });
 
 describe("the language", () => {
-  test("changes the app's text and the seeded names", async () => {
-    await openSettings({ arrange: (app) => seedTrade(app, "glass") });
+  test("changes the app's text", async () => {
+    await openSettings();
     await tap("Language");
     await tap("Türkçe");
     expect(screen.getByText("Para birimi")).toBeOnTheScreen();
+  });
+
+  test("translates the seeded names", async () => {
+    await openSettings({ arrange: (app) => seedTrade(app, "glass") });
+    await tap("Language");
+    await tap("Türkçe");
     await openRoute("PriceList");
     expect(await screen.findByText("Alüminyum ray")).toBeOnTheScreen();
   });

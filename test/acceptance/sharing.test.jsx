@@ -7,7 +7,7 @@ import { getQuote } from "../../src/db/quotes";
 import { updateSettings } from "../../src/db/settings";
 import { createTestApp } from "../support/createTestApp";
 import { getDocumentText } from "../support/documentText";
-import { CHECK_5_PRICING } from "../support/quoteEditor";
+import { SAMPLE_PRICING } from "../support/quoteEditor";
 import { createDraftFixture, GLASS_LINE } from "../support/quoteFixtures";
 import { openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
@@ -19,7 +19,7 @@ const EXPECTED_MESSAGE =
 
 async function openPreview({ arrange, ...quoteFields } = {}) {
   const app = await createTestApp();
-  const quoteId = await createDraftFixture(app, { ...CHECK_5_PRICING, phone: "0555 000 00 00", ...quoteFields });
+  const quoteId = await createDraftFixture(app, { ...SAMPLE_PRICING, phone: "0555 000 00 00", ...quoteFields });
   await arrange?.(app, quoteId);
   const { appDriver } = await renderApp(app);
   await openRoute("QuotePreview", { quoteId });
@@ -33,6 +33,7 @@ describe("the preview", () => {
     const { printing } = await openPreview();
     const html = getPreviewHtml();
     await tap("Share elsewhere");
+    // A failed toBe on the HTML itself would print megabytes of base64.
     expect(printing.documents[0].html === html).toBe(true);
   });
 

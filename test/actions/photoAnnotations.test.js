@@ -2,9 +2,8 @@ import { unlinkAnnotations } from "../../src/actions/photoAnnotations";
 import { getAnnotatedPhoto } from "../../src/db/annotatedPhotos";
 import { createMeasurement, deleteMeasurementRow, getMeasurement, updateMeasurement } from "../../src/db/measurements";
 import { getAnnotationText } from "../../src/i18n/annotationText";
+import { FRONT } from "../support/measurementFixtures";
 import { createAppWithJob, createTestPhoto } from "../support/photos";
-
-const RECTANGLE = { shape: "rectangle", label: "Front", dimensions: { a: "120", b: "250" }, pieceCount: 3 };
 
 let app;
 let photoId;
@@ -13,7 +12,7 @@ let measurementId;
 beforeEach(async () => {
   let jobId;
   ({ app, jobId } = await createAppWithJob());
-  measurementId = await createMeasurement(app.db, { jobId, ...RECTANGLE });
+  measurementId = await createMeasurement(app.db, { jobId, ...FRONT });
   photoId = await createTestPhoto(app, jobId, {
     annotations: [
       { x: 0.5, y: 0.5, measurementId },
@@ -30,7 +29,7 @@ async function listTexts() {
 }
 
 test("linked annotations follow an edited measurement", async () => {
-  await updateMeasurement(app.db, measurementId, { ...RECTANGLE, dimensions: { a: "100", b: "200" } });
+  await updateMeasurement(app.db, measurementId, { ...FRONT, dimensions: { a: "100", b: "200" } });
   expect(await listTexts()).toEqual(["100 × 200 cm × 3 | Front · 6.000 m²", "200 cm | "]);
 });
 

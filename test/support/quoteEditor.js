@@ -3,7 +3,8 @@ import { createDraftFixture } from "./quoteFixtures";
 import { openRoute, renderApp } from "./renderApp";
 import { tap } from "./user";
 
-export const CHECK_5_PRICING = { marginPct: "20", discountValue: "5", deliveryAmount: "500", vatPct: "20" };
+/** With GLASS_LINE, these give the net 11,786.00 and the total 14,143.20. */
+export const SAMPLE_PRICING = { marginPct: "20", discountValue: "5", deliveryAmount: "500", vatPct: "20" };
 
 /** Starts the app on `app` in the editor of `quoteId`. Returns what renderApp does, with `quoteId`. */
 export async function openQuote(app, quoteId) {

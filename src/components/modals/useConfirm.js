@@ -16,6 +16,13 @@ export function useConfirm() {
   };
 }
 
+/** Returns `confirmDeletion({ title, message, confirmLabel })`, which resolves to a boolean. */
+export function useConfirmDeletion() {
+  const confirm = useConfirm();
+  const { t } = useFormat();
+  return (content) => confirm({ icon: "trash-outline", tone: "danger", confirmLabel: t("common.delete"), ...content });
+}
+
 /** Returns a function that asks whether unsaved changes may be discarded, and resolves to a boolean. */
 export function useConfirmDiscard() {
   const confirm = useConfirm();

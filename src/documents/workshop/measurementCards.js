@@ -1,3 +1,4 @@
+import { splitIntoChunks } from "../../domain/chunkedWork";
 import { describePiece, getMeasurementTitle, getShapeName } from "../../i18n/measurementText";
 import { renderParagraphs } from "../header";
 import { html, isLongText } from "../markup";
@@ -23,11 +24,12 @@ function renderCard(measurement, number, format) {
 
 /** Returns rows of two cards. A row stays on one page unless one of its notes is long. */
 export function renderMeasurementCards(measurements, format) {
-  const rows = [];
-  for (let start = 0; start < measurements.length; start += CARDS_PER_ROW) {
-    const row = measurements.slice(start, start + CARDS_PER_ROW);
-    const cards = row.map((measurement, index) => renderCard(measurement, start + index + 1, format));
-    rows.push(html`<div class="card-row ${row.some(({ note }) => isLongText(note)) ? "" : "unbroken"}">${cards}</div>`);
-  }
-  return rows;
+  const cards = measurements.map((measurement, index) => ({
+    markup: renderCard(measurement, index + 1, format),
+    isLong: isLongText(measurement.note),
+  }));
+  return splitIntoChunks(cards, CARDS_PER_ROW).map((row) => {
+    const className = row.some((card) => card.isLong) ? "" : "unbroken";
+    return html`<div class="card-row ${className}">${row.map((card) => card.markup)}</div>`;
+  });
 }

@@ -1,7 +1,7 @@
 import { CardList } from "../../components/Card";
 import { IconTile } from "../../components/IconTile";
 import { useShowMenu } from "../../components/modals/MenuModal";
-import { useConfirm } from "../../components/modals/useConfirm";
+import { useConfirmDeletion } from "../../components/modals/useConfirm";
 import { Row } from "../../components/Row";
 import { Section } from "../../components/Section";
 import { listPreservedDirectories } from "../../db/dataDirectory";
@@ -14,18 +14,15 @@ import { useBackupActions } from "./useBackupActions";
 export function PreservedData() {
   const { services, format } = useApp();
   const { t, formatDate } = format;
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const showMenu = useShowMenu();
   const { exportRawData } = useBackupActions();
   const query = useDatabaseQuery(() => listPreservedDirectories(services.files));
 
   const [deleteDirectory] = useAction(async (directory) => {
-    const isConfirmed = await confirm({
-      icon: "trash-outline",
-      tone: "danger",
+    const isConfirmed = await confirmDeletion({
       title: t("backup.deletePreservedQuestion"),
       message: t("backup.deletePreservedMessage"),
-      confirmLabel: t("common.delete"),
     });
     if (!isConfirmed) return;
     await services.files.remove(directory);

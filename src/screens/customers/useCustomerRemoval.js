@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { deleteCustomer } from "../../actions/customers";
 import { AlertModal } from "../../components/modals/AlertModal";
 import { useShowModal } from "../../components/modals/ModalProvider";
-import { useConfirm } from "../../components/modals/useConfirm";
+import { useConfirm, useConfirmDeletion } from "../../components/modals/useConfirm";
 import { countCustomerRecords, setCustomerArchived } from "../../db/customers";
 import { describeDeletion } from "../../i18n/jobText";
 import { useApp } from "../../state/appContext";
@@ -16,6 +16,7 @@ export function useCustomerRemoval(customer) {
   const { t } = format;
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const showModal = useShowModal();
 
   async function saveArchived(archived) {
@@ -37,9 +38,7 @@ export function useCustomerRemoval(customer) {
   const [requestDeletion] = useAction(async () => {
     const counts = await countCustomerRecords(db, customer.id);
     if (counts.quoteCount > 0) return offerArchiving(counts.quoteCount);
-    const isConfirmed = await confirm({
-      icon: "trash-outline",
-      tone: "danger",
+    const isConfirmed = await confirmDeletion({
       title: t("customer.deleteTitle", { name: customer.name }),
       message: describeDeletion(counts, format),
       confirmLabel: t("customer.delete"),

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { deleteJob } from "../../actions/jobs";
 import { AlertModal } from "../../components/modals/AlertModal";
 import { useShowModal } from "../../components/modals/ModalProvider";
-import { useConfirm } from "../../components/modals/useConfirm";
+import { useConfirmDeletion } from "../../components/modals/useConfirm";
 import { countJobRecords } from "../../db/jobs";
 import { describeDeletion, getJobTitle } from "../../i18n/jobText";
 import { useApp } from "../../state/appContext";
@@ -16,7 +16,7 @@ export function useJobDeletion(job) {
   const { t } = format;
   const navigation = useNavigation();
   const showModal = useShowModal();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
 
   function showRefusal(quoteCount) {
     return showModal(AlertModal, {
@@ -31,9 +31,7 @@ export function useJobDeletion(job) {
   const [requestDeletion] = useAction(async () => {
     const counts = await countJobRecords(db, job.id);
     if (counts.quoteCount > 0) return showRefusal(counts.quoteCount);
-    const isConfirmed = await confirm({
-      icon: "trash-outline",
-      tone: "danger",
+    const isConfirmed = await confirmDeletion({
       title: t("job.deleteTitle", { title: getJobTitle(job, format) }),
       message: describeDeletion(counts, format),
       confirmLabel: t("job.delete"),

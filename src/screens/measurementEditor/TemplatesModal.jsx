@@ -4,7 +4,7 @@ import { IconButton } from "../../components/IconButton";
 import { IconTile } from "../../components/IconTile";
 import { useShowModal } from "../../components/modals/ModalProvider";
 import { Sheet } from "../../components/modals/Sheet";
-import { useConfirm } from "../../components/modals/useConfirm";
+import { useConfirmDeletion } from "../../components/modals/useConfirm";
 import { PagedList } from "../../components/PagedList";
 import { Row } from "../../components/Row";
 import { SectionHeader } from "../../components/Section";
@@ -21,7 +21,7 @@ export function TemplatesModal({ draft, onDelete, onClose }) {
   const { db, format } = useApp();
   const { t } = format;
   const showModal = useShowModal();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const { data: rows = [], ...query } = useDatabaseQuery(listShapeTemplates);
 
   async function addTemplate() {
@@ -30,9 +30,7 @@ export function TemplatesModal({ draft, onDelete, onClose }) {
   }
 
   const [removeTemplate] = useAction(async ({ id, name }) => {
-    const isConfirmed = await confirm({
-      icon: "trash-outline",
-      tone: "danger",
+    const isConfirmed = await confirmDeletion({
       title: t("templates.removeTitle", { name }),
       message: t("templates.removeMessage"),
       confirmLabel: t("common.remove"),

@@ -14,7 +14,7 @@ import { useApp } from "../../state/appContext";
 import { showToast } from "../../state/toasts";
 import { useAction } from "../../state/useAction";
 import { JobPickerModal } from "../jobs/JobPickerModal";
-import { useConfirmDeletion } from "../measurements/useConfirmDeletion";
+import { useConfirmMeasurementDeletion } from "../measurements/useConfirmMeasurementDeletion";
 import { useMeasurementPricing } from "../measurements/useMeasurementPricing";
 import { useAddPhoto } from "../photos/useAddPhoto";
 import { useEditorState, useEditorStore } from "./editorStore";
@@ -27,7 +27,7 @@ export function useEditorActions(quoteId) {
   const navigation = useNavigation();
   const showModal = useShowModal();
   const priceMeasurement = useMeasurementPricing();
-  const confirmDeletion = useConfirmDeletion();
+  const confirmDeletion = useConfirmMeasurementDeletion();
   const addPhoto = useAddPhoto();
   const allowLeaving = useDiscardGuard(useEditorState((state) => state.isDirty));
   const { dispatch, resetForm } = store.getState();

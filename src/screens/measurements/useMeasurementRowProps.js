@@ -6,7 +6,7 @@ import { useApp } from "../../state/appContext";
 import { showToast } from "../../state/toasts";
 import { useAction } from "../../state/useAction";
 import { useAddToQuote } from "./useAddToQuote";
-import { useConfirmDeletion } from "./useConfirmDeletion";
+import { useConfirmMeasurementDeletion } from "./useConfirmMeasurementDeletion";
 
 /** Returns `getRowProps(measurement)`: the props of a MeasurementRow that opens the editor and has a menu. */
 export function useMeasurementRowProps() {
@@ -15,7 +15,7 @@ export function useMeasurementRowProps() {
   const navigation = useNavigation();
   const showMenu = useShowMenu();
   const addToQuote = useAddToQuote();
-  const confirmDeletion = useConfirmDeletion();
+  const confirmDeletion = useConfirmMeasurementDeletion();
 
   const [createDuplicate] = useAction(async ({ id }) => {
     await duplicateMeasurement(app, id);

@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
 import { Button, BUTTON_GROW, ButtonRow } from "../../components/Button";
-import { useConfirm } from "../../components/modals/useConfirm";
+import { useConfirmDeletion } from "../../components/modals/useConfirm";
 import { Text } from "../../components/Text";
 import { deleteQuoteLine } from "../../db/quoteLines";
 import { isSection } from "../../domain/quoteTotals";
@@ -12,7 +12,7 @@ import { useAction } from "../../state/useAction";
 export function LineActions({ store, line, onRemoved }) {
   const { db, format } = useApp();
   const { t } = format;
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const index = useStore(store, (state) => state.lineIds.indexOf(line.id));
   const lineCount = useStore(store, (state) => state.lineIds.length);
   // Not useAction: repeated taps are how a line moves far, and its double tap guard would drop them.
@@ -20,9 +20,7 @@ export function LineActions({ store, line, onRemoved }) {
   const removeLabel = isSection(line) ? t("quoteEditor.removeSection") : t("quoteEditor.removeLine");
 
   const [removeLine] = useAction(async () => {
-    const isConfirmed = await confirm({
-      icon: "trash-outline",
-      tone: "danger",
+    const isConfirmed = await confirmDeletion({
       title: isSection(line) ? t("quoteEditor.removeSectionTitle") : t("quoteEditor.removeLineTitle"),
       message: isSection(line) ? t("quoteEditor.removeSectionMessage") : t("quoteEditor.removeLineMessage"),
       confirmLabel: removeLabel,

@@ -1,5 +1,5 @@
 import { deletePhoto } from "../../../actions/photos";
-import { useConfirm } from "../../../components/modals/useConfirm";
+import { useConfirmDeletion } from "../../../components/modals/useConfirm";
 import { useApp } from "../../../state/appContext";
 import { showToast } from "../../../state/toasts";
 import { useAction } from "../../../state/useAction";
@@ -8,12 +8,10 @@ import { useAction } from "../../../state/useAction";
 export function useDeletePhoto(photo, onDeleted) {
   const app = useApp();
   const { t } = app.format;
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
 
   const [confirmAndDelete] = useAction(async () => {
-    const isConfirmed = await confirm({
-      icon: "trash-outline",
-      tone: "danger",
+    const isConfirmed = await confirmDeletion({
       title: t("photoEditor.deleteTitle"),
       message: t("photoEditor.deleteMessage"),
       confirmLabel: t("photoEditor.deletePhoto"),

@@ -8,7 +8,7 @@ import { FormField } from "../../../components/fields/FormField";
 import { Header } from "../../../components/Header";
 import { IconButton } from "../../../components/IconButton";
 import { useShowModal } from "../../../components/modals/ModalProvider";
-import { useConfirm } from "../../../components/modals/useConfirm";
+import { useConfirmDeletion } from "../../../components/modals/useConfirm";
 import { useDiscardGuard } from "../../../components/modals/useDiscardGuard";
 import { PendingScreen, Screen } from "../../../components/Screen";
 import { Section } from "../../../components/Section";
@@ -40,7 +40,7 @@ function KitEditor({ kit, navigation }) {
   const { db, format } = useApp();
   const { t } = format;
   const showModal = useShowModal();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const currency = useSettings((settings) => settings.currency);
   const form = useValidatedForm(createKitSchema(format), {
     name: kit.name,
@@ -63,13 +63,10 @@ function KitEditor({ kit, navigation }) {
     }),
   );
 
-  const [confirmDeletion] = useAction(async () => {
-    const isConfirmed = await confirm({
-      icon: "trash-outline",
-      tone: "danger",
+  const [requestDeletion] = useAction(async () => {
+    const isConfirmed = await confirmDeletion({
       title: t("kits.deleteTitle", { name: kit.name }),
       message: t("kits.deleteMessage"),
-      confirmLabel: t("common.delete"),
     });
     if (!isConfirmed) return;
     await deleteKit(db, kit.id);
@@ -90,7 +87,7 @@ function KitEditor({ kit, navigation }) {
     <Screen
       header={
         <Header title={kit.id ? t("kits.editTitle") : t("kits.newTitle")}>
-          {Boolean(kit.id) && <IconButton icon="trash-outline" label={t("kits.delete")} onPress={confirmDeletion} />}
+          {Boolean(kit.id) && <IconButton icon="trash-outline" label={t("kits.delete")} onPress={requestDeletion} />}
         </Header>
       }
       footer={

@@ -1,19 +1,16 @@
-import { useConfirm } from "../../components/modals/useConfirm";
+import { useConfirmDeletion } from "../../components/modals/useConfirm";
 import { getMeasurementTitle } from "../../i18n/measurementText";
 import { useFormat } from "../../state/appContext";
 
 /** Returns a function that asks whether a measurement may be deleted, and resolves to a boolean. */
-export function useConfirmDeletion() {
-  const confirm = useConfirm();
+export function useConfirmMeasurementDeletion() {
+  const confirmDeletion = useConfirmDeletion();
   const format = useFormat();
   const { t } = format;
 
   return (measurement) =>
-    confirm({
-      icon: "trash-outline",
-      tone: "danger",
+    confirmDeletion({
       title: t("measurements.deleteTitle", { title: getMeasurementTitle(measurement, format) }),
       message: t("measurements.deleteMessage"),
-      confirmLabel: t("common.delete"),
     });
 }
