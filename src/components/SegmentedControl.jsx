@@ -6,8 +6,11 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** `options` are `{ value, label, icon }`, where `icon` is a glyph name or a function of the colour key. */
-export function SegmentedControl({ label, options, value, onChange, style }) {
+/**
+ * `options` are `{ value, label, icon }`, where `icon` is a glyph name or a function of the colour key.
+ * Beside other content it needs `isFitted`: on a phone, unlike in a browser, growing segments take the whole row.
+ */
+export function SegmentedControl({ label, options, value, onChange, isFitted, style }) {
   const styles = useStyles();
   const { haptics } = useServices();
 
@@ -30,6 +33,7 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
             onPress={() => selectOption(option)}
             style={[
               styles.segment,
+              !isFitted && styles.growing,
               option.icon ? styles.iconSegment : styles.textSegment,
               isSelected && styles.selected,
             ]}
@@ -48,7 +52,6 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
 const useStyles = createStyleHook((colors) => ({
   track: { flexDirection: "row", padding: 3, borderRadius: radii.button, backgroundColor: colors.track },
   segment: {
-    flexGrow: 1,
     flexShrink: 1,
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
@@ -58,6 +61,7 @@ const useStyles = createStyleHook((colors) => ({
     padding: spacing.xs,
     borderRadius: radii.field,
   },
+  growing: { flexGrow: 1 },
   iconSegment: { minWidth: 52, paddingHorizontal: 2 },
   textSegment: { paddingHorizontal: spacing.md },
   selected: { backgroundColor: colors.selectedSegment, boxShadow: shadows.glow },

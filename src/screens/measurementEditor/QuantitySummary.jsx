@@ -73,6 +73,7 @@ function UnitSwitch() {
         { value: "m", label: t("measurementEditor.quantities.run") },
       ]}
       value={unit}
+      isFitted
       onChange={(selectedUnit) => dispatch({ type: "selectUnit", unit: selectedUnit })}
     />
   );

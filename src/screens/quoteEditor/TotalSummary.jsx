@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.sm,
   },
-  figure: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
+  // With flexShrink too, Yoga would squeeze a long figure beside the label and break it between its digits.
+  figure: { flexGrow: 1, textAlign: "right" },
 });

@@ -5,6 +5,7 @@ const DEFAULT_TIME_ZONE = "Europe/Istanbul";
 
 // One instance serves every test file of a worker. `node --jitless` has no WebAssembly.
 const canvasKitPromise = globalThis.WebAssembly && initCanvasKit();
+const yogaPromise = globalThis.WebAssembly && import("yoga-layout");
 
 // A test only sees a copy of process.env, so the time zone has to be changed from outside its sandbox.
 function setTimeZone(timeZone = DEFAULT_TIME_ZONE) {
@@ -16,6 +17,7 @@ module.exports = class TestEnvironment extends ReactNativeEnvironment {
     await super.setup();
     setTimeZone();
     this.global.CanvasKit = await canvasKitPromise;
+    this.global.Yoga = (await yogaPromise)?.default;
     this.global.setTimeZone = setTimeZone;
   }
 };
