@@ -27,26 +27,23 @@ function buildPricedCondition(currency) {
   return { sql: "currency IS ?", params: [currency] };
 }
 
-async function selectItems(db, conditions, { order, limit, group }) {
+async function selectItems(db, conditions, { order, limit, group, groupIndex }) {
   const { sql, params } = joinConditions(conditions);
   const rows = await db.getAll(`SELECT * FROM priceItems WHERE ${sql} ORDER BY ${order} LIMIT ?`, [...params, limit]);
-  return rows.map((row) => ({ ...decodePriceItem(row), group }));
+  return rows.map((row) => ({ ...decodePriceItem(row), group, groupIndex }));
 }
 
 /**
  * Reads one page of consecutive `groups` (`[{ name, conditions }]`), each sorted by name. One query per group lets
- * an index supply the order. Every item carries its `group`, from which the next page resumes.
+ * an index supply the order. Every item carries its `group` name, and the `groupIndex` at which paging resumes.
  */
 async function listGroupedItems(db, groups, { after, limit }) {
-  const firstIndex = Math.max(
-    groups.findIndex(({ name }) => name === after?.group),
-    0,
-  );
   let items = [];
-  for (const { name, conditions } of groups.slice(firstIndex)) {
-    if (items.length >= limit) break;
-    const cursor = name === after?.group ? [{ sql: "(sortKey, id) > (?, ?)", params: [after.sortKey, after.id] }] : [];
-    const options = { order: "sortKey, id", limit: limit - items.length, group: name };
+  for (let groupIndex = after?.groupIndex ?? 0; groupIndex < groups.length && items.length < limit; groupIndex += 1) {
+    const { name, conditions } = groups[groupIndex];
+    const cursor =
+      groupIndex === after?.groupIndex ? [{ sql: "(sortKey, id) > (?, ?)", params: [after.sortKey, after.id] }] : [];
+    const options = { order: "sortKey, id", limit: limit - items.length, group: name, groupIndex };
     items = items.concat(await selectItems(db, [...conditions, ...cursor], options));
   }
   return items;
@@ -71,9 +68,16 @@ export function listPriceItems(db, { after, limit, ...criteria }) {
   return listGroupedItems(db, groups, { after, limit });
 }
 
+/** Splits `group` in two, so that its items in `unit` come before the rest. */
+function splitGroupByUnit({ name, conditions }, unit) {
+  const hasUnit = buildInCondition("unit", [unit]);
+  return [hasUnit, negateCondition(hasUnit)].map((condition) => ({ name, conditions: [...conditions, condition] }));
+}
+
 /**
  * Active items in the order in which a quote most likely needs them. Those in `preferredUnits` come first, as the
  * groups "recent", "priced" and "unpriced"; the rest follow as "otherUnits". The first page holds every recent item.
+ * The first of `preferredUnits` leads within "priced" and "unpriced".
  */
 export async function listPickerItems(db, { currency, preferredUnits = [], query, after, limit }) {
   const conditions = buildFilterConditions({ query });
@@ -87,10 +91,13 @@ export async function listPickerItems(db, { currency, preferredUnits = [], query
   const recentIds = recentItems.map(({ id }) => id);
   const isNotRecent = negateCondition(buildInCondition("id", recentIds));
 
-  const groups = [
+  const fitGroups = [
     { name: "priced", conditions: [...fitConditions, isNotRecent, isPriced] },
     { name: "unpriced", conditions: [...fitConditions, isNotRecent, negateCondition(isPriced)] },
   ];
+  const groups = fitGroups.flatMap((group) =>
+    preferredUnits.length > 1 ? splitGroupByUnit(group, preferredUnits[0]) : group,
+  );
   if (preferredUnits.length > 0) {
     groups.push({ name: "otherUnits", conditions: [...conditions, negateCondition(hasPreferredUnit)] });
   }

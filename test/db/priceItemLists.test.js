@@ -60,6 +60,12 @@ test("the picker lists recent, priced and unpriced items of the preferred units 
   ]);
 });
 
+test("the picker lists items in the first preferred unit before those in the second", async () => {
+  await createTestItem(db, { name: "Edge trim", unit: "m", unitPrice: "40" });
+  const names = await listNamesInPages(listPickerItems, { preferredUnits: ["m2", "m"] });
+  expect(names.slice(2, 5)).toEqual(["Glass 10 mm", "Edge trim", "Glass 8 mm"]);
+});
+
 test("the picker starts with the last used item when no unit is preferred", async () => {
   expect((await listNamesInPages(listPickerItems))[0]).toBe("Assembly");
 });
