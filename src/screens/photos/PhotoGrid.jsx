@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 import { Icon } from "../../components/Icon";
+import { useScrollStyles } from "../../components/KeyboardLayout";
 import { photoColors } from "../../theme/photoColors";
 import { radii, spacing } from "../../theme/tokens";
 import { createStyleHook } from "../../theme/useTheme";
@@ -20,6 +21,7 @@ function SelectionMark({ isSelected }) {
 /** Two columns of `annotatedPhotos`. With `selectedIds`, each photo is a checkbox. */
 export function PhotoGrid({ annotatedPhotos, selectedIds, onPress }) {
   const styles = useStyles();
+  const { style, contentContainerStyle } = useScrollStyles();
 
   function renderPhoto({ item, index }) {
     const isSelected = selectedIds?.includes(item.photo.id);
@@ -46,7 +48,8 @@ export function PhotoGrid({ annotatedPhotos, selectedIds, onPress }) {
       numColumns={2}
       keyExtractor={({ photo }) => photo.id}
       renderItem={renderPhoto}
-      contentContainerStyle={styles.content}
+      style={style}
+      contentContainerStyle={{ ...contentContainerStyle, ...styles.content }}
     />
   );
 }

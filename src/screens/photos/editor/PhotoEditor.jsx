@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { sharePhoto } from "../../../actions/renderPhoto";
 import { useDiscardGuard } from "../../../components/modals/useDiscardGuard";
 import { replacePhotoAnnotations } from "../../../db/photoAnnotations";
@@ -16,10 +16,14 @@ import { useAnnotationEditor } from "./useAnnotationEditor";
 import { useDeletePhoto } from "./useDeletePhoto";
 import { useEditorMenu } from "./useEditorMenu";
 
+// Below this window height, the full toolbar would leave a portrait photo under three quarters of the width.
+const MIN_FULL_TOOLBAR_HEIGHT = 660;
+
 export function PhotoEditor({ title, annotatedPhoto, image, fonts, measurementId }) {
   const app = useApp();
   const { format } = app;
   const navigation = useNavigation();
+  const isCompact = useWindowDimensions().height < MIN_FULL_TOOLBAR_HEIGHT;
   const { photo, measurements } = annotatedPhoto;
   const [tool, setTool] = useState("label");
   const [frame, setFrame] = useState(null);
@@ -62,11 +66,12 @@ export function PhotoEditor({ title, annotatedPhoto, image, fonts, measurementId
         onPress={editor.undo}
       />
       <HeaderButton icon="share-outline" label={format.t("photoEditor.share")} isDisabled={isSharing} onPress={share} />
+      {isCompact && <HeaderButton icon="ellipsis-horizontal" label={format.t("common.more")} onPress={showMenu} />}
     </>
   );
 
   return (
-    <EditorFrame title={title} actions={actions}>
+    <EditorFrame title={isCompact ? null : title} actions={actions}>
       <View testID="photoArea" onLayout={updateFrame} style={styles.photoArea}>
         {frame && (
           <AnnotationSurface
@@ -79,7 +84,14 @@ export function PhotoEditor({ title, annotatedPhoto, image, fonts, measurementId
           />
         )}
       </View>
-      <EditorToolbar tool={tool} isSaving={isSaving} onToolChange={setTool} onMore={showMenu} onSave={save} />
+      <EditorToolbar
+        tool={tool}
+        isCompact={isCompact}
+        isSaving={isSaving}
+        onToolChange={setTool}
+        onMore={showMenu}
+        onSave={save}
+      />
     </EditorFrame>
   );
 }
