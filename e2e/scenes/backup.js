@@ -78,7 +78,7 @@ export const scenes = [
       await controls.page.getByRole("progressbar").waitFor();
     },
   },
-  { name: "restorePreview", route: "Backup", prepare: queueOwnBackup, steps: pressRestore },
+  { name: "restorePreview", hasLargeTextCheck: true, route: "Backup", prepare: queueOwnBackup, steps: pressRestore },
   {
     name: "restorePreviewOnNewPhone",
     prepare: async ({ app, load }) => {
@@ -107,7 +107,7 @@ export const scenes = [
     faults: { isStorageFull: true },
     steps: pressRestore,
   },
-  { name: "preservedData", route: "Backup", prepare: addPreservedData, height: 1150 },
+  { name: "preservedData", hasLargeTextCheck: true, route: "Backup", prepare: addPreservedData, height: 1150 },
   {
     name: "deletePreservedData",
     route: "Backup",
@@ -118,7 +118,12 @@ export const scenes = [
     },
   },
   { name: "databaseNewer", data: "setup", prepare: ({ app }) => app.db.exec("PRAGMA user_version = 999") },
-  { name: "databaseUnreadable", data: "setup", prepare: ({ app }) => app.db.exec("DELETE FROM settings") },
+  {
+    name: "databaseUnreadable",
+    hasLargeTextCheck: true,
+    data: "setup",
+    prepare: ({ app }) => app.db.exec("DELETE FROM settings"),
+  },
   {
     name: "databaseStorageFull",
     data: "empty",

@@ -36,7 +36,7 @@ const illustratedQuote = createDocumentOptions(allOptions, { photos: "annotated"
 export const scenes = [
   { name: "preview", route: createPreviewRoute("draft"), steps: waitForDocument },
   { name: "previewSent", route: createPreviewRoute("sent") },
-  { name: "previewSuperseded", route: createPreviewRoute("superseded") },
+  { name: "previewSuperseded", hasLargeTextCheck: true, route: createPreviewRoute("superseded") },
   { name: "previewBlocked", route: createPreviewRoute("unpriced") },
   {
     name: "previewLoading",
@@ -73,6 +73,7 @@ export const scenes = [
   { name: "markSentDialog", ...createDocumentOptions(onePage), steps: sendToWhatsApp },
   {
     name: "markSentDialogIos",
+    hasLargeTextCheck: true,
     ...createDocumentOptions(onePage),
     options: { shareLike: "ios" },
     steps: sendToWhatsApp,

@@ -51,7 +51,7 @@ async function openRowMenu({ page, t }) {
 
 const editorScenes = [
   { name: "editorEmpty", route: newMeasurement },
-  { name: "editorStored", route: storedMeasurement },
+  { name: "editorStored", hasLargeTextCheck: true, route: storedMeasurement },
   createShapeScene("editorL", "L", "300 200 60"),
   { ...createShapeScene("editorCompact", "L", "300 200 60"), height: 728 },
   createShapeScene("editorU", "U", "200 300 150 60"),
@@ -95,6 +95,7 @@ const dialogScenes = [
   },
   {
     name: "templates",
+    hasLargeTextCheck: true,
     route: newMeasurement,
     prepare: addOwnTemplate,
     steps: (controls) => pressOption(controls, controls.t("templates.title")),
@@ -137,7 +138,7 @@ const dialogScenes = [
 ];
 
 const listScenes = [
-  { name: "list", route: "Measurements" },
+  { name: "list", hasLargeTextCheck: true, route: "Measurements" },
   { name: "listEmpty", data: "setup", route: "Measurements" },
   { name: "listNoResults", route: "Measurements", steps: ({ t, fill }) => fill(t("measurements.search"), "zzz") },
   { name: "listLoading", route: "Measurements", faults: { readFault: "stall", readMatch: "FROM measurements" } },
@@ -156,7 +157,7 @@ const listScenes = [
     route: (ids) => ["QuoteEditor", { quoteId: ids.quotes.draft }],
     steps: ({ t, press }) => press(t("quoteEditor.addSavedMeasurement")),
   },
-  { name: "jobSection", route: (ids) => ["Job", { jobId: ids.jobs.balcony }] },
+  { name: "jobSection", hasLargeTextCheck: true, route: (ids) => ["Job", { jobId: ids.jobs.balcony }] },
 ];
 
 export const scenes = [...editorScenes, ...dialogScenes, ...listScenes];

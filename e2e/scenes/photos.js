@@ -52,7 +52,7 @@ async function pressInOrder({ press, t }, keys) {
 const scrollToPhotos = ({ findText, t }) => findText(t("photos.title")).evaluate((title) => title.scrollIntoView());
 
 export const scenes = [
-  { name: "editor", route: openBalcony, steps: moveLabel },
+  { name: "editor", hasLargeTextCheck: true, route: openBalcony, steps: moveLabel },
   { name: "editor-empty", data: "setup", prepare: preparePlainPhoto, route: openPhoto },
   {
     name: "editor-landscape",
@@ -102,7 +102,12 @@ export const scenes = [
     },
   },
   { name: "label-new", route: openBalcony, steps: ({ page }) => clickPhoto(page, 0.5, 0.35) },
-  { name: "label-linked", route: openBalcony, steps: ({ page }) => clickPhoto(page, 0.52, 0.56) },
+  {
+    name: "label-linked",
+    hasLargeTextCheck: true,
+    route: openBalcony,
+    steps: ({ page }) => clickPhoto(page, 0.52, 0.56),
+  },
   { name: "dimension-edit", route: openBalcony, steps: ({ page }) => clickPhoto(page, 0.52, 0.135) },
   {
     name: "dimension-invalid",
@@ -135,6 +140,7 @@ export const scenes = [
   },
   {
     name: "add-denied",
+    hasLargeTextCheck: true,
     route: openJob,
     async steps(controls) {
       await controls.evaluate(({ services }) => services.images.setCameraDenied(true));
@@ -161,6 +167,7 @@ export const scenes = [
   },
   {
     name: "quote",
+    hasLargeTextCheck: true,
     prepare: createDraftWithPhotos,
     route: openDraft,
     steps: ({ press, t }) => press(t("quoteEditor.photos")),

@@ -58,6 +58,7 @@ const SUPPLIER_LINES = [
   "Köşe bağlantısı;adet;;",
   "Vinç kirası;gün;9.500,00;",
   "Özel kesim;adet;sorunuz;",
+  "Sineklik;adet;-450;",
 ];
 const QUESTION_LINES = ["Name;Unit;Price", "Sealant;tube;90", "Rail;m;1.250", "Motor;piece;€120", "Hinge;piece;45"];
 const TWO_PRICE_LINES = ["Name,Unit,Trade price,Retail price", "Rail,m,420,510"];
@@ -95,8 +96,8 @@ const pressKey =
 export const scenes = [
   { name: "reminder", data: "setup" },
   { name: "list", route: "PriceList" },
-  { name: "listLongValues", route: "PriceList", prepare: addEdgeCaseItems },
-  { name: "listUnpriced", data: "setup", route: "PriceList" },
+  { name: "listLongValues", hasLargeTextCheck: true, route: "PriceList", prepare: addEdgeCaseItems },
+  { name: "listUnpriced", hasLargeTextCheck: true, data: "setup", route: "PriceList" },
   { name: "listEmpty", data: "setup", route: "PriceList", prepare: deleteAllItems },
   { name: "listNotSeeded", data: "setup", route: "PriceList", prepare: simulateSeedingFailure },
   { name: "listLoading", route: "PriceList", faults: { readFault: "stall", readMatch: LIST_READ } },
@@ -143,6 +144,7 @@ export const scenes = [
   { name: "picker", route: "KitEditor", steps: pressKey("priceList.addItem") },
   {
     name: "pickerWithKits",
+    hasLargeTextCheck: true,
     route: (ids) => ["MeasurementEditor", { measurementId: ids.measurements.front }],
     steps: pressKey("addToQuote.action"),
   },
@@ -173,6 +175,13 @@ export const scenes = [
   { name: "adjustment", route: "PriceAdjustment" },
   { name: "adjustmentPreview", route: "PriceAdjustment", steps: selectMaterials },
   {
+    name: "adjustmentLongValues",
+    hasLargeTextCheck: true,
+    route: "PriceAdjustment",
+    prepare: addEdgeCaseItems,
+    steps: selectMaterials,
+  },
+  {
     name: "adjustmentQuestion",
     route: "PriceAdjustment",
     async steps(controls) {
@@ -184,7 +193,7 @@ export const scenes = [
 
   { name: "kits", route: "Kits" },
   { name: "kitsEmpty", data: "setup", route: "Kits", prepare: deleteAllItems },
-  { name: "kitEdit", route: openKit, prepare: findFirstKit },
+  { name: "kitEdit", hasLargeTextCheck: true, route: openKit, prepare: findFirstKit },
   { name: "kitErrors", route: "KitEditor", steps: pressKey("common.save") },
   { name: "kitDeleteQuestion", route: openKit, prepare: findFirstKit, steps: pressKey("kits.delete") },
 

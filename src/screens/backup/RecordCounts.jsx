@@ -1,9 +1,9 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CardList } from "../../components/Card";
 import { Icon } from "../../components/Icon";
 import { Text } from "../../components/Text";
 import { useFormat } from "../../state/appContext";
-import { spacing } from "../../theme/tokens";
+import { MAX_FONT_SCALE, spacing } from "../../theme/tokens";
 import { useLayout } from "../../theme/useLayout";
 
 const RECORD_ICONS = {
@@ -13,6 +13,15 @@ const RECORD_ICONS = {
   priceItems: "pricetags-outline",
   photos: "image-outline",
 };
+
+const COLUMN_WIDTH = 54;
+
+/** A cell of a right-aligned column, which widens with the text so that its heading stays above it. */
+function Cell(props) {
+  const { fontScale } = useWindowDimensions();
+  const minWidth = COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  return <Text isFigure style={[styles.cell, { minWidth }]} {...props} />;
+}
 
 function CountRow({ recordType, count, currentCount }) {
   const { t, formatDecimal } = useFormat();
@@ -27,15 +36,9 @@ function CountRow({ recordType, count, currentCount }) {
       style={styles.row}
     >
       {!isNarrow && <Icon name={RECORD_ICONS[recordType]} color="textSecondary" />}
-      <Text style={isStacked ? styles.stackedName : styles.name}>{name}</Text>
-      {current !== null && (
-        <Text color="textSecondary" isFigure style={styles.count}>
-          {current}
-        </Text>
-      )}
-      <Text variant="row" isFigure style={styles.count}>
-        {backup}
-      </Text>
+      <Text style={isStacked && current !== null ? styles.stackedName : styles.name}>{name}</Text>
+      {current !== null && <Cell color="textSecondary">{current}</Cell>}
+      <Cell variant="row">{backup}</Cell>
     </View>
   );
 }
@@ -47,12 +50,10 @@ export function RecordCounts({ counts, currentCounts }) {
     <CardList>
       {currentCounts && (
         <View aria-hidden style={styles.row}>
-          <Text variant="secondary" style={styles.count}>
-            {t("backup.onPhone")}
-          </Text>
-          <Text variant="secondary" color="accent" style={styles.count}>
+          <Cell variant="secondary">{t("backup.onPhone")}</Cell>
+          <Cell variant="secondary" color="accent">
             {t("backup.inBackup")}
-          </Text>
+          </Cell>
         </View>
       )}
       {Object.keys(RECORD_ICONS).map((recordType) => (
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
   },
   name: { flex: 1 },
   stackedName: { width: "100%" },
-  count: { minWidth: 54, textAlign: "right" },
+  cell: { textAlign: "right" },
 });

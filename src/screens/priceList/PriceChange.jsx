@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { Text } from "../../components/Text";
+import { AmountText } from "../../components/AmountText";
 import { useFormat } from "../../state/appContext";
 
 /** The new price above the struck-through old one, which may be null. */
@@ -8,12 +8,13 @@ export function PriceChange({ oldPrice, newPrice, currency }) {
   const oldText = oldPrice === null ? t("priceItem.noPrice") : formatMoney(oldPrice, currency);
   return (
     <>
-      <Text variant="row" color="accent" isFigure>
-        {formatMoney(newPrice, currency)}
-      </Text>
-      <Text variant="secondary" isFigure aria-label={t("priceItem.oldPrice", { price: oldText })} style={styles.old}>
-        {oldText}
-      </Text>
+      <AmountText amount={formatMoney(newPrice, currency)} color="accent" />
+      <AmountText
+        amount={oldText}
+        variant="secondary"
+        aria-label={t("priceItem.oldPrice", { price: oldText })}
+        style={styles.old}
+      />
     </>
   );
 }

@@ -1,6 +1,6 @@
+import { AmountText } from "../../components/AmountText";
 import { Chip } from "../../components/Chip";
 import { Row } from "../../components/Row";
-import { Text } from "../../components/Text";
 import { getItemPrice } from "../../domain/priceItem";
 import { useFormat } from "../../state/appContext";
 
@@ -22,29 +22,23 @@ export function describePriceItem({ unit, wastePct, minimumQuantity }, format) {
 }
 
 /** An item with its price in `currency`, which `trailing` replaces if given. Other props go to Row. */
-export function PriceItemRow({ item, currency, trailing, children, ...props }) {
+export function PriceItemRow({ item, currency, trailing, ...props }) {
   const format = useFormat();
   const unitPrice = getItemPrice(item, currency);
   const priceText = unitPrice === null ? "" : format.formatMoney(unitPrice, currency);
   const defaultPrice = priceText ? (
-    <Text variant="row" isFigure>
-      {priceText}
-    </Text>
+    <AmountText amount={priceText} />
   ) : (
     <Chip label={format.t("priceItem.noPrice")} tone="warning" />
   );
-  const price = trailing === undefined ? defaultPrice : trailing;
-  const isPriceBelow = priceText.length > MAX_TRAILING_PRICE_LENGTH;
   return (
     <Row
       title={item.name}
       titleColor={item.active ? "text" : "textSecondary"}
       subtitle={describePriceItem(item, format)}
-      trailing={!isPriceBelow && price}
+      trailing={trailing === undefined ? defaultPrice : trailing}
+      shouldStack={priceText.length > MAX_TRAILING_PRICE_LENGTH}
       {...props}
-    >
-      {children}
-      {isPriceBelow && price}
-    </Row>
+    />
   );
 }

@@ -26,6 +26,7 @@ export function QuickPriceModal({ firstItem, currency, searchText, onClose }) {
       limit: 1,
     });
     if (!nextItem) return onClose();
+    form.setFocus("unitPrice");
     form.reset();
     setItem(nextItem);
   }
