@@ -1,4 +1,5 @@
 import { buildSearchKey, buildSortKey } from "../domain/searchText";
+import { joinConditions } from "./conditions";
 import { createRowDecoder, insertRows, updateRow } from "./rows";
 import { buildSearchCondition } from "./search";
 
@@ -55,26 +56,26 @@ export async function getCustomer(db, id) {
   return decodeCustomer(await db.getFirst(`SELECT ${COLUMNS} FROM customers WHERE id = ?`, [id]));
 }
 
+function buildCustomerSearchCondition(query) {
+  const customerMatch = buildSearchCondition("customers.searchKey", query);
+  const jobMatch = buildSearchCondition("jobs.searchKey", query);
+  return {
+    sql: `${customerMatch.sql} OR EXISTS (SELECT 1 FROM jobs WHERE jobs.customerId = customers.id AND ${jobMatch.sql})`,
+    params: [...customerMatch.params, ...jobMatch.params],
+  };
+}
+
 /** One page in name order. `query` also matches a customer's jobs, so a number plate finds its owner. */
 export async function listCustomers(db, { query = "", archived = false, after, limit }) {
-  const conditions = ["archived = ?"];
-  const params = [archived ? 1 : 0];
-  if (query.trim() !== "") {
-    const customerMatch = buildSearchCondition("customers.searchKey", query);
-    const jobMatch = buildSearchCondition("jobs.searchKey", query);
-    conditions.push(
-      `(${customerMatch.sql} OR EXISTS (SELECT 1 FROM jobs WHERE jobs.customerId = customers.id AND ${jobMatch.sql}))`,
-    );
-    params.push(...customerMatch.params, ...jobMatch.params);
-  }
-  if (after) {
-    conditions.push("(sortKey, id) > (?, ?)");
-    params.push(after.sortKey, after.id);
-  }
-  const rows = await db.getAll(
-    `SELECT ${COLUMNS} FROM customers WHERE ${conditions.join(" AND ")} ORDER BY sortKey, id LIMIT ?`,
-    [...params, limit],
-  );
+  const { sql, params } = joinConditions([
+    { sql: "archived = ?", params: [archived ? 1 : 0] },
+    query.trim() !== "" && buildCustomerSearchCondition(query),
+    after && { sql: "(sortKey, id) > (?, ?)", params: [after.sortKey, after.id] },
+  ]);
+  const rows = await db.getAll(`SELECT ${COLUMNS} FROM customers WHERE ${sql} ORDER BY sortKey, id LIMIT ?`, [
+    ...params,
+    limit,
+  ]);
   return rows.map(decodeCustomer);
 }
 

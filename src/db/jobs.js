@@ -1,4 +1,5 @@
 import { buildSearchKey } from "../domain/searchText";
+import { joinConditions } from "./conditions";
 import { insertRows, updateRow } from "./rows";
 import { buildSearchCondition } from "./search";
 
@@ -37,18 +38,12 @@ export function listCustomerJobs(db, customerId) {
 
 /** One page, newest first: the jobs of `customerId`, or without it those of all customers who are not archived. */
 export function listJobs(db, { customerId, query = "", after, limit }) {
-  const conditions = [customerId ? "jobs.customerId = ?" : "customers.archived = 0"];
-  const params = customerId ? [customerId] : [];
-  if (query.trim() !== "") {
-    const match = buildSearchCondition("(jobs.searchKey || ' ' || customers.searchKey)", query);
-    conditions.push(match.sql);
-    params.push(...match.params);
-  }
-  if (after) {
-    conditions.push("(jobs.createdAt, jobs.id) < (?, ?)");
-    params.push(after.createdAt, after.id);
-  }
-  return db.getAll(`${SELECT_JOBS} WHERE ${conditions.join(" AND ")} ${NEWEST_FIRST} LIMIT ?`, [...params, limit]);
+  const { sql, params } = joinConditions([
+    customerId ? { sql: "jobs.customerId = ?", params: [customerId] } : { sql: "customers.archived = 0", params: [] },
+    buildSearchCondition("(jobs.searchKey || ' ' || customers.searchKey)", query),
+    after && { sql: "(jobs.createdAt, jobs.id) < (?, ?)", params: [after.createdAt, after.id] },
+  ]);
+  return db.getAll(`${SELECT_JOBS} WHERE ${sql} ${NEWEST_FIRST} LIMIT ?`, [...params, limit]);
 }
 
 /** Returns `{ quoteCount, measurementCount, photoCount }`. The revisions of a quote count as one. */

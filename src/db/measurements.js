@@ -1,5 +1,6 @@
 import { calculateQuantity, getPrimaryBasis } from "../domain/quantity";
 import { buildSearchKey } from "../domain/searchText";
+import { joinConditions } from "./conditions";
 import { createRowDecoder, insertRows, updateRow } from "./rows";
 import { buildSearchCondition } from "./search";
 
@@ -101,16 +102,19 @@ export async function listJobPhotoMeasurements(db, jobId) {
 
 /** Returns a page of all measurements, newest job first, with the fields that name the job and customer. */
 export async function listMeasurements(db, { query, after, limit }) {
-  const search = buildSearchCondition(
-    "(m.searchKey || ' ' || coalesce(j.searchKey, '') || ' ' || coalesce(c.searchKey, ''))",
-    query,
-  );
+  const { sql, params } = joinConditions([
+    buildSearchCondition(
+      "(m.searchKey || ' ' || coalesce(j.searchKey, '') || ' ' || coalesce(c.searchKey, ''))",
+      query,
+    ),
+    after && { sql: "(m.jobSortKey, m.position) < (?, ?)", params: [after.jobSortKey, after.position] },
+  ]);
   const rows = await db.getAll(
     `SELECT m.*, j.title AS jobTitle, j.reference AS jobReference, j.createdAt AS jobCreatedAt, c.name AS customerName
      FROM measurements m LEFT JOIN jobs j ON j.id = m.jobId LEFT JOIN customers c ON c.id = j.customerId
-     WHERE ${search.sql} ${after ? "AND (m.jobSortKey, m.position) < (?, ?)" : ""}
+     WHERE ${sql}
      ORDER BY m.jobSortKey DESC, m.position DESC LIMIT ?`,
-    [...search.params, ...(after ? [after.jobSortKey, after.position] : []), limit],
+    [...params, limit],
   );
   return rows.map(decodeMeasurement);
 }

@@ -1,4 +1,5 @@
 import { ITEM_KINDS } from "../domain/priceItem";
+import { buildInCondition, joinConditions, negateCondition } from "./conditions";
 import { decodePriceItem } from "./priceItems";
 import { buildSearchCondition } from "./search";
 
@@ -7,21 +8,6 @@ const BULK_PAGE_SIZE = 1000;
 
 const IS_ACTIVE = { sql: "active = 1", params: [] };
 const IS_INACTIVE = { sql: "active = 0", params: [] };
-
-function joinConditions(conditions) {
-  return {
-    sql: conditions.map(({ sql }) => `(${sql})`).join(" AND "),
-    params: conditions.flatMap(({ params }) => params),
-  };
-}
-
-function negateCondition({ sql, params }) {
-  return { sql: `NOT (${sql})`, params };
-}
-
-function buildInCondition(column, values) {
-  return { sql: `${column} IN (${values.map(() => "?").join(", ")})`, params: values };
-}
 
 function buildPricedCondition(currency) {
   return { sql: "currency IS ?", params: [currency] };
@@ -83,17 +69,17 @@ export async function listPickerItems(db, { currency, preferredUnits = [], query
   const conditions = buildFilterConditions({ query });
   const isPriced = buildPricedCondition(currency);
   const hasPreferredUnit = buildInCondition("unit", preferredUnits);
-  const fitConditions = preferredUnits.length > 0 ? [...conditions, hasPreferredUnit] : conditions;
+  const preferredConditions = preferredUnits.length > 0 ? [...conditions, hasPreferredUnit] : conditions;
 
   const wasUsed = { sql: "lastUsedAt IS NOT NULL", params: [] };
   const recentOptions = { order: "lastUsedAt DESC", limit: RECENT_ITEM_LIMIT, group: "recent" };
-  const recentItems = await selectItems(db, [...fitConditions, wasUsed], recentOptions);
+  const recentItems = await selectItems(db, [...preferredConditions, wasUsed], recentOptions);
   const recentIds = recentItems.map(({ id }) => id);
   const isNotRecent = negateCondition(buildInCondition("id", recentIds));
 
   const fitGroups = [
-    { name: "priced", conditions: [...fitConditions, isNotRecent, isPriced] },
-    { name: "unpriced", conditions: [...fitConditions, isNotRecent, negateCondition(isPriced)] },
+    { name: "priced", conditions: [...preferredConditions, isNotRecent, isPriced] },
+    { name: "unpriced", conditions: [...preferredConditions, isNotRecent, negateCondition(isPriced)] },
   ];
   const groups = fitGroups.flatMap((group) =>
     preferredUnits.length > 1 ? splitGroupByUnit(group, preferredUnits[0]) : group,

@@ -1,3 +1,4 @@
+import { joinConditions } from "./conditions";
 import { decodeQuote, QUOTE_CONTEXT_COLUMNS_SQL, QUOTE_TABLES_SQL } from "./quotes";
 import { buildSearchCondition } from "./search";
 
@@ -24,18 +25,18 @@ function getStatusFilter(status, today) {
  */
 export async function listQuotes(db, { status, today, query, customerId, jobId, after, limit }) {
   const { sortColumn, ...statusCondition } = getStatusFilter(status, today);
-  const conditions = [
+  const { sql, params } = joinConditions([
     statusCondition,
     buildSearchCondition(SEARCH_KEY_SQL, query),
     customerId && { sql: "quotes.customerId = ?", params: [customerId] },
     jobId && { sql: "jobId = ?", params: [jobId] },
     after && { sql: `(${sortColumn}, number) < (?, ?)`, params: [after[sortColumn], after.number] },
-  ].filter(Boolean);
+  ]);
   const rows = await db.getAll(
     `SELECT ${LIST_COLUMNS_SQL} FROM ${QUOTE_TABLES_SQL}
-     WHERE superseded = 0 AND ${conditions.map((condition) => condition.sql).join(" AND ")}
+     WHERE superseded = 0 AND ${sql}
      ORDER BY ${sortColumn} DESC, number DESC LIMIT ?`,
-    [...conditions.flatMap((condition) => condition.params), limit],
+    [...params, limit],
   );
   return rows.map(decodeQuote);
 }

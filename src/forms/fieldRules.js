@@ -1,6 +1,13 @@
 import Big from "big.js";
 import { z } from "zod";
-import { MAX_AMOUNT, MAX_INPUT_DECIMALS, MAX_NAME_LENGTH } from "../domain/limits";
+import {
+  MAX_AMOUNT,
+  MAX_INPUT_DECIMALS,
+  MAX_MARKUP_PCT,
+  MAX_NAME_LENGTH,
+  MAX_QUANTITY,
+  MAX_RATE_PCT,
+} from "../domain/limits";
 import { parseDecimalInput } from "../domain/numberInput";
 
 /** Builds a zod rule for typed text from `check(text)`, which returns `{ value }` or `{ message }`. */
@@ -63,4 +70,22 @@ export function createDecimalRule(format, options = {}) {
 /** A rule for a whole number from `min` to `max`, which gives a JavaScript number. */
 export function createIntegerRule(format, { min, max }) {
   return createDecimalRule(format, { min, max, maxDecimals: 0 }).transform(Number);
+}
+
+/** An empty unit price is a missing price, which differs from zero. */
+export function createUnitPriceRule(format) {
+  return createDecimalRule(format, { emptyValue: null });
+}
+
+export function createWasteRule(format) {
+  return createDecimalRule(format, { max: MAX_MARKUP_PCT, emptyValue: "0" });
+}
+
+export function createVatRule(format) {
+  return createDecimalRule(format, { max: MAX_RATE_PCT, emptyValue: "0" });
+}
+
+/** A rule for the quantity of a quote line. `emptyValue` is as in createDecimalRule. */
+export function createQuantityRule(format, { emptyValue } = {}) {
+  return createDecimalRule(format, { isPositive: true, max: MAX_QUANTITY, maxDecimals: 3, emptyValue });
 }

@@ -1,18 +1,21 @@
 import { z } from "zod";
-import { MAX_AMOUNT, MAX_MARKUP_PCT, MAX_QUANTITY, MAX_RATE_PCT, MAX_TEXT_LENGTH } from "../domain/limits";
-import { createDecimalRule, createTextRule } from "./fieldRules";
-
-export function createUnitPriceRule(format) {
-  return createDecimalRule(format, { emptyValue: null });
-}
+import { MAX_AMOUNT, MAX_MARKUP_PCT, MAX_RATE_PCT, MAX_TEXT_LENGTH } from "../domain/limits";
+import {
+  createDecimalRule,
+  createQuantityRule,
+  createTextRule,
+  createUnitPriceRule,
+  createVatRule,
+  createWasteRule,
+} from "./fieldRules";
 
 export function createLineSchema(format) {
   return z.object({
     description: createTextRule(format, { isRequired: true, maxLength: MAX_TEXT_LENGTH }),
-    quantity: createDecimalRule(format, { isPositive: true, max: MAX_QUANTITY, maxDecimals: 3 }),
+    quantity: createQuantityRule(format),
     unit: z.string(),
     unitPrice: createUnitPriceRule(format),
-    wastePct: createDecimalRule(format, { max: MAX_MARKUP_PCT, emptyValue: "0" }),
+    wastePct: createWasteRule(format),
     isOptional: z.boolean(),
     shouldUpdateList: z.boolean(),
   });
@@ -25,10 +28,6 @@ export function createSectionSchema(format) {
 /** The rule for a discount or a deposit, whose range depends on its `type`, "pct" or "amount". */
 function createPortionRule(format, type) {
   return createDecimalRule(format, { max: type === "pct" ? MAX_RATE_PCT : MAX_AMOUNT, emptyValue: "0" });
-}
-
-export function createVatRule(format) {
-  return createDecimalRule(format, { max: MAX_RATE_PCT, emptyValue: "0" });
 }
 
 export function createPricingSchema(format, discountType) {

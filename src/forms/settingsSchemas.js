@@ -1,7 +1,6 @@
 import { z } from "zod";
 import { MAX_TEXT_LENGTH } from "../domain/limits";
-import { createIntegerRule, createTextRule } from "./fieldRules";
-import { createVatRule } from "./quoteSchemas";
+import { createIntegerRule, createTextRule, createVatRule } from "./fieldRules";
 
 const MAX_VALIDITY_DAYS = 3650;
 const MAX_QUOTE_SEQUENCE = 999999999;

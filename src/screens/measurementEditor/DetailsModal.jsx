@@ -1,9 +1,7 @@
-import { z } from "zod";
 import { Button } from "../../components/Button";
 import { FormField } from "../../components/fields/FormField";
 import { Sheet } from "../../components/modals/Sheet";
-import { MAX_TEXT_LENGTH } from "../../domain/limits";
-import { createTextRule } from "../../forms/fieldRules";
+import { createMeasurementDetailsSchema } from "../../forms/measurementSchemas";
 import { useValidatedForm } from "../../forms/useValidatedForm";
 import { useFormat } from "../../state/appContext";
 
@@ -11,11 +9,7 @@ import { useFormat } from "../../state/appContext";
 export function DetailsModal({ label, note, onClose }) {
   const format = useFormat();
   const { t } = format;
-  const schema = z.object({
-    label: createTextRule(format),
-    note: createTextRule(format, { maxLength: MAX_TEXT_LENGTH }),
-  });
-  const form = useValidatedForm(schema, { label, note });
+  const form = useValidatedForm(createMeasurementDetailsSchema(format), { label, note });
 
   return (
     <Sheet

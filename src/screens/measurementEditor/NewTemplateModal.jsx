@@ -1,9 +1,8 @@
-import { z } from "zod";
 import { Button } from "../../components/Button";
 import { FormField } from "../../components/fields/FormField";
 import { Sheet } from "../../components/modals/Sheet";
 import { createShapeTemplate } from "../../db/shapeTemplates";
-import { createTextRule } from "../../forms/fieldRules";
+import { createTemplateSchema } from "../../forms/measurementSchemas";
 import { useValidatedForm } from "../../forms/useValidatedForm";
 import { describeTemplate } from "../../i18n/measurementText";
 import { useApp } from "../../state/appContext";
@@ -13,7 +12,7 @@ import { useAction } from "../../state/useAction";
 export function NewTemplateModal({ draft, onClose }) {
   const { db, format } = useApp();
   const { t } = format;
-  const form = useValidatedForm(z.object({ name: createTextRule(format, { isRequired: true }) }), { name: draft.name });
+  const form = useValidatedForm(createTemplateSchema(format), { name: draft.name });
 
   async function storeTemplate({ name }) {
     const template = { ...draft, name };

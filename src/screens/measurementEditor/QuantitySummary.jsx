@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { Text } from "../../components/Text";
+import { UNITS_BY_BASIS } from "../../domain/priceItem";
 import { calculateQuantities, getPrimaryBasis } from "../../domain/quantity";
 import { getShapeUnits } from "../../domain/shapes";
 import { useFormat } from "../../state/appContext";
@@ -8,8 +9,6 @@ import { spacing } from "../../theme/tokens";
 import { useEditorDispatch, useEditorState } from "./editorStore";
 import { FieldError } from "./FieldError";
 import { MAX_EDITOR_FONT_SCALE, useEditorLayout } from "./useEditorLayout";
-
-const UNITS_BY_BASIS = { area: "m2", run: "m", edge: "m" };
 
 /** Returns the measurement's own quantity and, as `caption`, the next one that the shape defines. */
 function describeQuantities(measurement, { t, formatQuantity }) {

@@ -1,11 +1,9 @@
-import { z } from "zod";
 import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { FormField } from "../../components/fields/FormField";
 import { Sheet } from "../../components/modals/Sheet";
-import { MAX_QUANTITY } from "../../domain/limits";
 import { calculateQuantity } from "../../domain/quantity";
-import { createDecimalRule } from "../../forms/fieldRules";
+import { createTypedQuantitiesSchema } from "../../forms/measurementSchemas";
 import { useValidatedForm } from "../../forms/useValidatedForm";
 import { describeDimensions } from "../../i18n/measurementText";
 import { useFormat } from "../../state/appContext";
@@ -31,8 +29,7 @@ function getDefaultText({ priceItem }, measurement, isKit) {
 export function TypedQuantityModal({ measurement, rules, isKit, onSubmit, onClose }) {
   const format = useFormat();
   const { t } = format;
-  const ruleOptions = { max: MAX_QUANTITY, isPositive: true, maxDecimals: 3, emptyValue: isKit ? null : undefined };
-  const form = useValidatedForm(z.object({ quantities: z.array(createDecimalRule(format, ruleOptions)) }), {
+  const form = useValidatedForm(createTypedQuantitiesSchema(format, isKit), {
     quantities: rules.map((rule) => getDefaultText(rule, measurement, isKit)),
   });
   const [submitForm, isSubmitting] = useAction(() =>

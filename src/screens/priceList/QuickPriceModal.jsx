@@ -4,7 +4,7 @@ import { FormField } from "../../components/fields/FormField";
 import { Sheet } from "../../components/modals/Sheet";
 import { listPriceItems } from "../../db/priceItemLists";
 import { setItemPrice } from "../../db/priceItems";
-import { createItemPriceSchema } from "../../forms/priceItemSchema";
+import { createQuickPriceSchema } from "../../forms/priceItemSchema";
 import { useValidatedForm } from "../../forms/useValidatedForm";
 import { useApp } from "../../state/appContext";
 import { useAction } from "../../state/useAction";
@@ -15,7 +15,7 @@ export function QuickPriceModal({ firstItem, currency, searchText, onClose }) {
   const { db, format } = useApp();
   const { t } = format;
   const [item, setItem] = useState(firstItem);
-  const form = useValidatedForm(createItemPriceSchema(format), { unitPrice: "" });
+  const form = useValidatedForm(createQuickPriceSchema(format), { unitPrice: "" });
 
   async function showNextItem() {
     const [nextItem] = await listPriceItems(db, {

@@ -1,5 +1,5 @@
 import { isUnpricedLine } from "../../domain/quoteTotals";
-import { createUnitPriceRule } from "../../forms/quoteSchemas";
+import { createUnitPriceRule } from "../../forms/fieldRules";
 import { useFormat } from "../../state/appContext";
 import { useQuoteStore } from "./quoteContext";
 

@@ -6,18 +6,16 @@ import { FormField } from "../../../components/fields/FormField";
 import { SelectField } from "../../../components/fields/SelectField";
 import { IconButton } from "../../../components/IconButton";
 import { Text } from "../../../components/Text";
-import { KIT_BASES } from "../../../domain/priceItem";
+import { KIT_BASES, UNITS_BY_BASIS } from "../../../domain/priceItem";
 import { useFormat } from "../../../state/appContext";
 import { spacing } from "../../../theme/tokens";
 import { PriceItemRow } from "../PriceItemRow";
-
-const BASIS_UNITS = { area: "m2", edge: "m", run: "m", pieces: "piece" };
 
 /** The basis and factor of the kit item at `index` of the form's `items`. */
 export function KitItemCard({ form, index, priceItem, currency, onRemove }) {
   const { t, formatUnit } = useFormat();
   const { field: basis } = useController({ control: form.control, name: `items.${index}.basis` });
-  const basisUnit = BASIS_UNITS[basis.value];
+  const basisUnit = UNITS_BY_BASIS[basis.value];
   const factorLabel = basisUnit ? t("kits.quantityPer", { unit: formatUnit(basisUnit) }) : t("kits.quantity");
 
   return (
