@@ -22,6 +22,9 @@ function getAppearance(variant, colors) {
 /** `variant` is "primary", "secondary", "plain", "danger" or "dangerPlain". `onPress` gets no event. */
 export function Button({ label, icon, variant = "primary", isSmall, isDisabled, isBusy, onPress, style, ...props }) {
   const colors = useColors();
+  const { isTextOnly } = useLayout();
+  // At the largest text sizes a label of several words needs the width of the icon.
+  const hasIcon = Boolean(icon) && !(isTextOnly && label.includes(" "));
   const { fill, color, borderColor = "transparent" } = getAppearance(isDisabled ? "disabled" : variant, colors);
   return (
     <Touchable
@@ -33,7 +36,7 @@ export function Button({ label, icon, variant = "primary", isSmall, isDisabled, 
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isBusy && icon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} isInline />}
+      {!isBusy && hasIcon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} isInline />}
       <Text variant={isSmall ? "label" : "button"} color={color} isCentered style={styles.label}>
         {label}
       </Text>

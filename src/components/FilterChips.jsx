@@ -37,7 +37,7 @@ export function FilterChips({ label, options, value, onChange }) {
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>
-              <Text variant="label" color={isSelected ? "onFill" : "text"}>
+              <Text variant="label" color={isSelected ? "onFill" : "text"} maxFontSizeMultiplier={1.4}>
                 {option.label}
               </Text>
             </View>

@@ -56,7 +56,9 @@ export function PagedList({ query, renderRow, getGroupKey, renderGroupHeader, ge
       keyExtractor={getRowKey ?? ((row) => row.id)}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={KeyboardSpacer}
-      ListEmptyComponent={query.isLoading || query.error ? <QueryState query={query} /> : emptyState}
+      ListEmptyComponent={
+        <View style={styles.empty}>{query.isLoading || query.error ? <QueryState query={query} /> : emptyState}</View>
+      }
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={NO_ANCHORING}
@@ -69,5 +71,7 @@ export function PagedList({ query, renderRow, getGroupKey, renderGroupHeader, ge
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
+  // Near the top rather than centred, where the keyboard of a search field would cover it.
+  empty: { paddingTop: spacing.lg },
   groupEnd: { paddingBottom: spacing.sm },
 });

@@ -6,28 +6,27 @@ import { useFormat } from "../state/appContext";
 import { openRecord } from "../state/recordRoutes";
 import { spacing } from "../theme/tokens";
 import { useLayout } from "../theme/useLayout";
+import { AmountText } from "./AmountText";
 import { QuoteStatusChip } from "./QuoteStatusChip";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
-// A longer total is set smaller, which leaves the customer's name room on a narrow screen.
-const MAX_FULL_SIZE_TOTAL_LENGTH = 13;
+// A longer total moves below the title, which it would otherwise squeeze.
+const MAX_INLINE_TOTAL_LENGTH = 13;
+const SEPARATOR = "·";
 
 /** A quote's stored total and status, for the end of a row. */
 export function QuoteFigures({ quote }) {
   const total = formatQuoteTotal(quote, useFormat());
-  const amountVariant = total.length > MAX_FULL_SIZE_TOTAL_LENGTH ? "label" : "row";
   return (
     <>
-      <Text variant={quote.totalAmount === null ? "secondary" : amountVariant} isFigure>
-        {total}
-      </Text>
+      <AmountText amount={total} variant={quote.totalAmount === null ? "secondary" : "row"} />
       <QuoteStatusChip quote={quote} />
     </>
   );
 }
 
-/** The number is its own Text, so that it wraps as a whole instead of at a hyphen. */
+/** The number is its own Text, so that only the job is ever shortened. */
 function JobAndNumber({ quote }) {
   const { isNarrow } = useLayout();
   const jobName = quote.jobTitle || quote.jobReference;
@@ -35,7 +34,12 @@ function JobAndNumber({ quote }) {
     <View style={!isNarrow && styles.details}>
       {Boolean(jobName) && (
         <Text variant="secondary" numberOfLines={1} style={styles.job}>
-          {isNarrow ? jobName : `${jobName} ·`}
+          {jobName}
+        </Text>
+      )}
+      {Boolean(jobName) && !isNarrow && (
+        <Text variant="secondary" aria-hidden>
+          {SEPARATOR}
         </Text>
       )}
       <Text variant="secondary">{formatQuoteNumber(quote)}</Text>
@@ -46,11 +50,13 @@ function JobAndNumber({ quote }) {
 /** A row of listQuotes that opens its quote. `title` and `subtitle` replace the customer, job and number. */
 export function QuoteRow({ quote, title = quote.customerName, subtitle }) {
   const navigation = useNavigation();
+  const hasLongTotal = formatQuoteTotal(quote, useFormat()).length > MAX_INLINE_TOTAL_LENGTH;
   return (
     <Row
       title={title}
       subtitle={subtitle}
       trailing={<QuoteFigures quote={quote} />}
+      shouldStack={hasLongTotal}
       onPress={() => openRecord(navigation, "QuoteEditor", { quoteId: quote.id })}
     >
       {!subtitle && <JobAndNumber quote={quote} />}
@@ -59,6 +65,6 @@ export function QuoteRow({ quote, title = quote.customerName, subtitle }) {
 }
 
 const styles = StyleSheet.create({
-  details: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xs },
-  job: { maxWidth: "100%" },
+  details: { flexDirection: "row", columnGap: spacing.xs },
+  job: { flexShrink: 1 },
 });

@@ -24,6 +24,7 @@ export function SearchField({ label, onSearch, ...props }) {
       placeholder={label}
       value={text}
       maxLength={MAX_NAME_LENGTH}
+      maxFontSizeMultiplier={1.4}
       onChangeText={changeText}
       leading={<Icon name="search-outline" color="textSecondary" style={styles.icon} />}
       trailing={

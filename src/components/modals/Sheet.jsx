@@ -17,12 +17,17 @@ const SLIDE_IN = FadeInDown.duration(200);
 function FittedBody({ footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomSpace = { paddingBottom: Math.max(insets.bottom, spacing.md) };
   return (
-    <View style={[styles.fittedBody, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fittedContent}>
+    <View style={styles.fittedBody}>
+      <ScrollView
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.fittedContent, !footer && bottomSpace]}
+      >
         {children}
       </ScrollView>
-      {footer}
+      {Boolean(footer) && <View style={bottomSpace}>{footer}</View>}
     </View>
   );
 }
@@ -48,7 +53,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const confirmDiscard = useConfirmDiscard();
   const titleRef = useScreenReaderFocus();
-  const paddedFooter = footer && <View style={styles.footer}>{footer}</View>;
+  const paddedFooter = footer && <View style={[styles.footer, isTall && styles.dividedFooter]}>{footer}</View>;
 
   async function dismissSheet() {
     if (!hasUnsavedChanges || (await confirmDiscard())) onClose();
@@ -72,11 +77,11 @@ export function Sheet({
       >
         <View style={styles.header}>
           <View style={styles.titles}>
-            <Text ref={titleRef} variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+            <Text ref={titleRef} variant="heading" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
             {Boolean(subtitle) && (
-              <Text variant="secondary" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+              <Text variant="secondary" numberOfLines={3} maxFontSizeMultiplier={1.3}>
                 {subtitle}
               </Text>
             )}
@@ -119,5 +124,6 @@ const useStyles = createStyleHook((colors) => ({
   toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   fittedBody: { flexShrink: 1 },
   fittedContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  dividedFooter: { borderTopWidth: 1, borderTopColor: colors.divider },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm, backgroundColor: colors.sheet },
 }));

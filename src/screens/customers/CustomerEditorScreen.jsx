@@ -7,7 +7,7 @@ import { PendingScreen } from "../../components/Screen";
 import { createCustomer, getCustomer, updateCustomer } from "../../db/customers";
 import { createCustomerSchema } from "../../forms/customerSchema";
 import { useValidatedForm } from "../../forms/useValidatedForm";
-import { useApp } from "../../state/appContext";
+import { useApp, useFormat } from "../../state/appContext";
 import { openRecord } from "../../state/recordRoutes";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 import { DuplicatePhoneBanner } from "./DuplicatePhoneBanner";
@@ -52,8 +52,13 @@ function CustomerForm({ customer: { id, name, phone, address, note } }) {
 }
 
 function ExistingCustomerForm({ customerId }) {
+  const { t } = useFormat();
   const query = useDatabaseQuery(getCustomer, customerId);
-  return query.data ? <CustomerForm customer={query.data} /> : <PendingScreen query={query} />;
+  return query.data ? (
+    <CustomerForm customer={query.data} />
+  ) : (
+    <PendingScreen title={t("customer.edit")} query={query} />
+  );
 }
 
 export function CustomerEditorScreen({ route }) {

@@ -9,7 +9,7 @@ import { useShowMenu } from "../../components/modals/MenuModal";
 import { useShowModal } from "../../components/modals/ModalProvider";
 import { PendingScreen, Screen } from "../../components/Screen";
 import { getCustomer } from "../../db/customers";
-import { useApp } from "../../state/appContext";
+import { useApp, useFormat } from "../../state/appContext";
 import { openRecord } from "../../state/recordRoutes";
 import { useAction } from "../../state/useAction";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
@@ -89,6 +89,11 @@ function CustomerCard({ customer }) {
 }
 
 export function CustomerScreen({ route }) {
+  const { t } = useFormat();
   const query = useDatabaseQuery(getCustomer, route.params.customerId);
-  return query.data ? <CustomerCard customer={query.data} /> : <PendingScreen query={query} />;
+  return query.data ? (
+    <CustomerCard customer={query.data} />
+  ) : (
+    <PendingScreen title={t("customer.title")} query={query} />
+  );
 }

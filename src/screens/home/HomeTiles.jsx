@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Card } from "../../components/Card";
 import { OptionCard } from "../../components/OptionCard";
 import { Text } from "../../components/Text";
@@ -57,9 +57,8 @@ export function CountTiles({ counts }) {
 export function ShortcutTiles() {
   const { t } = useFormat();
   const navigation = useNavigation();
-  const { isStacked } = useLayout();
-  const { width, fontScale } = useWindowDimensions();
-  const rowTileStyle = width / fontScale < MIN_WIDTH_FOR_EQUAL_TILES ? styles.fittedShortcut : styles.equalShortcut;
+  const { relativeWidth, isStacked } = useLayout();
+  const rowTileStyle = relativeWidth < MIN_WIDTH_FOR_EQUAL_TILES ? styles.fittedShortcut : styles.equalShortcut;
   return (
     <View style={isStacked ? styles.column : styles.row}>
       {SHORTCUTS.map(({ routeName, icon, tone }) => (

@@ -36,7 +36,7 @@ function JobFormSheet({ job: { id, customerId, title = "", reference = "", siteA
           name="title"
           nextName="reference"
           label={t("job.title")}
-          placeholder={t("job.titleExample")}
+          hint={t("job.titleExample")}
           autoFocus={!id}
         />
         <FormField

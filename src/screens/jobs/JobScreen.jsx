@@ -9,7 +9,7 @@ import { PendingScreen, Screen } from "../../components/Screen";
 import { getJob } from "../../db/jobs";
 import { createDraft } from "../../db/quotes";
 import { getJobTitle } from "../../i18n/jobText";
-import { useApp } from "../../state/appContext";
+import { useApp, useFormat } from "../../state/appContext";
 import { openRecord } from "../../state/recordRoutes";
 import { useAction } from "../../state/useAction";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
@@ -71,6 +71,7 @@ function JobOverview({ job }) {
 }
 
 export function JobScreen({ route }) {
+  const { t } = useFormat();
   const query = useDatabaseQuery(getJob, route.params.jobId);
-  return query.data ? <JobOverview job={query.data} /> : <PendingScreen query={query} />;
+  return query.data ? <JobOverview job={query.data} /> : <PendingScreen title={t("job.screenTitle")} query={query} />;
 }

@@ -4,6 +4,7 @@ import { Avatar } from "../../components/IconTile";
 import { useShowMenu } from "../../components/modals/MenuModal";
 import { useShowModal } from "../../components/modals/ModalProvider";
 import { Row } from "../../components/Row";
+import { Text } from "../../components/Text";
 import { moveDraftToCustomer, moveDraftToJob } from "../../db/quoteEditing";
 import { getJobTitle } from "../../i18n/jobText";
 import { useApp } from "../../state/appContext";
@@ -14,10 +15,8 @@ import { JobEditorModal } from "../jobs/JobEditorModal";
 import { JobPickerModal } from "../jobs/JobPickerModal";
 import { useIsDraft, useQuoteFields, useQuoteState, useQuoteStore } from "./quoteContext";
 
-function describeJob(job, format) {
-  const { t } = format;
+function describeJobContent(job, t) {
   const parts = [
-    getJobTitle(job, format),
     job.measurementCount > 0 && t("job.measurementCount", { count: job.measurementCount }),
     job.photoCount > 0 && t("job.photoCount", { count: job.photoCount }),
   ];
@@ -34,6 +33,7 @@ export function CustomerCard() {
   const isDraft = useIsDraft();
   const { customerId, customerName, jobId } = useQuoteFields("customerId", "customerName", "jobId");
   const job = useQuoteState((state) => state.job);
+  const jobContent = job && describeJobContent(job, t);
 
   const [changeJob] = useAction(async () => {
     const pickedJobId = await showModal(JobPickerModal, { customerId });
@@ -77,11 +77,13 @@ export function CustomerCard() {
     <CardList>
       <Row
         title={customerName}
-        subtitle={job && describeJob(job, format)}
+        subtitle={job && getJobTitle(job, format)}
         leading={<Avatar name={customerName} />}
         hasChevron
         onPress={showCustomerMenu}
-      />
+      >
+        {Boolean(jobContent) && <Text variant="secondary">{jobContent}</Text>}
+      </Row>
     </CardList>
   );
 }

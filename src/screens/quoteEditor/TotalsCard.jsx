@@ -1,5 +1,5 @@
-import { StyleSheet } from "react-native";
-import { Card } from "../../components/Card";
+import { StyleSheet, View } from "react-native";
+import { CardList } from "../../components/Card";
 import { calculateDeposit } from "../../domain/deposit";
 import { calculateTotalsFromSubtotal } from "../../domain/quoteTotals";
 import { useFormat } from "../../state/appContext";
@@ -23,48 +23,53 @@ export function TotalsCard() {
   const formatRate = (type, value) => (type === "pct" ? formatPercent(value) : undefined);
 
   return (
-    <Card style={styles.card}>
-      <TotalsRow label={t("quoteEditor.subtotal")} amount={formatAmount(totals.subtotal)} />
-      <TotalsRow
-        label={t("quoteEditor.margin")}
-        rate={formatPercent(quote.marginPct)}
-        note={t("quoteEditor.marginNote")}
-        amount={formatAmount(totals.marginAmount)}
-        onPress={getPressHandler("marginPct")}
-      />
-      <TotalsRow
-        label={t("quoteEditor.discount")}
-        rate={formatRate(quote.discountType, quote.discountValue)}
-        amount={formatAmount(totals.discountAmount.neg())}
-        onPress={getPressHandler("discountValue")}
-      />
-      <TotalsRow
-        label={t("quoteEditor.delivery")}
-        rate={isDraft && quote.deliveryAmount === "0" ? t("common.add") : undefined}
-        amount={formatAmount(quote.deliveryAmount)}
-        onPress={getPressHandler("deliveryAmount")}
-      />
-      <TotalsRow label={t("quoteEditor.net")} amount={formatAmount(totals.netAmount)} />
-      <TotalsRow
-        label={t("quoteEditor.vat")}
-        rate={formatPercent(quote.vatPct)}
-        amount={formatAmount(totals.vatAmount)}
-        onPress={getPressHandler("vatPct")}
-      />
+    <CardList>
+      <View style={styles.group}>
+        <TotalsRow label={t("quoteEditor.subtotal")} amount={formatAmount(totals.subtotal)} />
+        <TotalsRow
+          label={t("quoteEditor.margin")}
+          rate={formatPercent(quote.marginPct)}
+          note={t("quoteEditor.marginNote")}
+          amount={formatAmount(totals.marginAmount)}
+          onPress={getPressHandler("marginPct")}
+        />
+        <TotalsRow
+          label={t("quoteEditor.discount")}
+          rate={formatRate(quote.discountType, quote.discountValue)}
+          amount={formatAmount(totals.discountAmount.neg())}
+          onPress={getPressHandler("discountValue")}
+        />
+        <TotalsRow
+          label={t("quoteEditor.delivery")}
+          rate={isDraft && quote.deliveryAmount === "0" ? t("common.add") : undefined}
+          amount={formatAmount(quote.deliveryAmount)}
+          onPress={getPressHandler("deliveryAmount")}
+        />
+      </View>
+      <View style={styles.group}>
+        <TotalsRow label={t("quoteEditor.net")} amount={formatAmount(totals.netAmount)} />
+        <TotalsRow
+          label={t("quoteEditor.vat")}
+          rate={formatPercent(quote.vatPct)}
+          amount={formatAmount(totals.vatAmount)}
+          onPress={getPressHandler("vatPct")}
+        />
+      </View>
       {deposit && (
-        <>
+        <View style={styles.group}>
+          <TotalsRow label={t("quoteEditor.total")} amount={formatAmount(totals.totalAmount)} isStrong />
           <TotalsRow
             label={t("quoteEditor.deposit")}
             rate={formatRate(quote.depositType, quote.depositValue)}
             amount={formatAmount(deposit.depositAmount)}
           />
           <TotalsRow label={t("quoteEditor.balance")} amount={formatAmount(deposit.balanceAmount)} />
-        </>
+        </View>
       )}
-    </Card>
+    </CardList>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingHorizontal: 0, paddingVertical: spacing.xs, overflow: "hidden" },
+  group: { paddingVertical: spacing.xs },
 });

@@ -3,6 +3,7 @@ import { AmountRow } from "../../components/AmountRow";
 import { IconTile } from "../../components/IconTile";
 import { Text } from "../../components/Text";
 import { spacing } from "../../theme/tokens";
+import { useLayout } from "../../theme/useLayout";
 
 const GROUP_ICONS = {
   added: { icon: "add", tone: "success" },
@@ -13,9 +14,10 @@ const GROUP_ICONS = {
 
 /** One result of buildComparisonRows. Its details run under the amount, so that a change fits on one line. */
 export function ComparisonRow({ row }) {
+  const { isTextOnly } = useLayout();
   return (
     <View style={styles.row}>
-      <IconTile {...GROUP_ICONS[row.group]} size={28} isRound />
+      {!isTextOnly && <IconTile {...GROUP_ICONS[row.group]} size={28} isRound />}
       <View style={styles.body}>
         <AmountRow label={row.title} amount={row.amount} isStrong />
         {row.details.map((detail) => (

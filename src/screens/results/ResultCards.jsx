@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { AmountRow } from "../../components/AmountRow";
+import { AmountText } from "../../components/AmountText";
 import { Card, CardList, Divider } from "../../components/Card";
 import { ProgressBar } from "../../components/ProgressBar";
 import { Section } from "../../components/Section";
@@ -37,9 +38,7 @@ function ValueCard({ result }) {
     <Card>
       <View accessible>
         <Text variant="secondary">{t("results.sent", { count: result.sent.count })}</Text>
-        <Text variant="figure" isFigure maxFontSizeMultiplier={1.3}>
-          {formatMoney(result.sent.amount, result.currency)}
-        </Text>
+        <AmountText variant="figure" amount={formatMoney(result.sent.amount, result.currency)} />
       </View>
       <ResultsChart months={result.months} currency={result.currency} />
       <Divider />
