@@ -24,7 +24,7 @@ function createPdfScene(name, sample, options) {
   return { name, ...createDocumentOptions(sample, options), capture: captureDocument };
 }
 
-/** Lets the first photo render and stalls the second, so that the progress bar stands at half. */
+/** Lets the first photo render and stalls the second, so that the progress stays at 50 %. */
 function stallSecondPhoto({ services: { files } }) {
   const { readBytes } = files;
   let readCount = 0;

@@ -21,16 +21,16 @@ async function selectShape({ page, t, press }, shape) {
   await page.getByRole("radio", { name: shape.length === 1 ? shape : t(`shapes.${shape}`), exact: true }).click();
 }
 
-const newMeasurement = (ids) => ["MeasurementEditor", { jobId: ids.jobs.balcony }];
-const storedMeasurement = (ids) => ["MeasurementEditor", { measurementId: ids.measurements.front }];
+const getNewEditorRoute = (ids) => ["MeasurementEditor", { jobId: ids.jobs.balcony }];
+const getStoredEditorRoute = (ids) => ["MeasurementEditor", { measurementId: ids.measurements.front }];
 
-function createShapeScene(name, shape, keys, finish) {
+function createShapeScene(name, shape, keys, runFinalSteps) {
   async function steps(controls) {
     await selectShape(controls, shape);
     await typeKeys(controls, keys);
-    await finish?.(controls);
+    await runFinalSteps?.(controls);
   }
-  return { name, route: newMeasurement, steps };
+  return { name, route: getNewEditorRoute, steps };
 }
 
 async function addToQuote({ t, press, fill }, name) {
@@ -50,8 +50,8 @@ async function openRowMenu({ page, t }) {
 }
 
 const editorScenes = [
-  { name: "editorEmpty", route: newMeasurement },
-  { name: "editorStored", hasLargeTextCheck: true, route: storedMeasurement },
+  { name: "editorEmpty", route: getNewEditorRoute },
+  { name: "editorStored", hasLargeTextCheck: true, route: getStoredEditorRoute },
   createShapeScene("editorL", "L", "300 200 60"),
   { ...createShapeScene("editorCompact", "L", "300 200 60"), height: 728 },
   createShapeScene("editorU", "U", "200 300 150 60"),
@@ -79,30 +79,34 @@ const editorScenes = [
     ...createShapeScene("editorStorageFull", "rectangle", "120 140", ({ t, press }) => press(t("common.save"))),
     faults: { isStorageFull: true },
   },
-  { name: "editorLoading", route: storedMeasurement, faults: { readFault: "stall", readMatch: "FROM measurements" } },
-  { name: "editorError", route: storedMeasurement, faults: { readFault: "fail", readMatch: "FROM measurements" } },
+  {
+    name: "editorLoading",
+    route: getStoredEditorRoute,
+    faults: { readFault: "stall", readMatch: "FROM measurements" },
+  },
+  { name: "editorError", route: getStoredEditorRoute, faults: { readFault: "fail", readMatch: "FROM measurements" } },
   { name: "editorDeleted", route: () => ["MeasurementEditor", { measurementId: "deleted" }] },
 ];
 
 const dialogScenes = [
-  { name: "shapePicker", route: newMeasurement, steps: ({ t, press }) => press(t("measurementEditor.more")) },
-  { name: "editorMenu", route: storedMeasurement, steps: ({ t, press }) => press(t("common.more")) },
+  { name: "shapePicker", route: getNewEditorRoute, steps: ({ t, press }) => press(t("measurementEditor.more")) },
+  { name: "editorMenu", route: getStoredEditorRoute, steps: ({ t, press }) => press(t("common.more")) },
   createShapeScene("discardDialog", "rectangle", "120", ({ t, press }) => press(t("common.back"))),
   {
     name: "details",
-    route: storedMeasurement,
+    route: getStoredEditorRoute,
     steps: (controls) => pressOption(controls, controls.t("measurementEditor.details")),
   },
   {
     name: "templates",
     hasLargeTextCheck: true,
-    route: newMeasurement,
+    route: getNewEditorRoute,
     prepare: addOwnTemplate,
     steps: (controls) => pressOption(controls, controls.t("templates.title")),
   },
   {
     name: "templatesEmpty",
-    route: newMeasurement,
+    route: getNewEditorRoute,
     prepare: async ({ app }) => {
       await app.db.run("DELETE FROM shapeTemplates");
     },
@@ -110,7 +114,7 @@ const dialogScenes = [
   },
   {
     name: "newTemplate",
-    route: newMeasurement,
+    route: getNewEditorRoute,
     async steps(controls) {
       await pressOption(controls, controls.t("templates.title"));
       await controls.press(controls.t("templates.add"));
@@ -118,7 +122,7 @@ const dialogScenes = [
   },
   {
     name: "removeTemplateDialog",
-    route: newMeasurement,
+    route: getNewEditorRoute,
     prepare: addOwnTemplate,
     async steps(controls) {
       await pressOption(controls, controls.t("templates.title"));
@@ -127,17 +131,17 @@ const dialogScenes = [
   },
   {
     name: "unitWarning",
-    route: storedMeasurement,
+    route: getStoredEditorRoute,
     steps: (controls) => addToQuote(controls, controls.t("tradeItems.glazingService")),
   },
   {
     name: "kitWarning",
-    route: storedMeasurement,
+    route: getStoredEditorRoute,
     steps: (controls) => addToQuote(controls, controls.t("tradeKits.doubleGlazedBalcony")),
   },
 ];
 
-const listScenes = [
+const measurementListScenes = [
   { name: "list", hasLargeTextCheck: true, route: "Measurements" },
   { name: "listEmpty", data: "setup", route: "Measurements" },
   { name: "listNoResults", route: "Measurements", steps: ({ t, fill }) => fill(t("measurements.search"), "zzz") },
@@ -160,4 +164,4 @@ const listScenes = [
   { name: "jobSection", hasLargeTextCheck: true, route: (ids) => ["Job", { jobId: ids.jobs.balcony }] },
 ];
 
-export const scenes = [...editorScenes, ...dialogScenes, ...listScenes];
+export const scenes = [...editorScenes, ...dialogScenes, ...measurementListScenes];

@@ -1,11 +1,11 @@
 import { beginDrag, clickPhoto, dragPointer, getPhotoPoint, preparePlainPhoto } from "../support/photoEditor";
 
-const openBalcony = (ids) => ["PhotoEditor", { photoId: ids.photos[0] }];
-const openPhoto = (ids) => ["PhotoEditor", { photoId: ids.photoId }];
-const openJob = (ids) => ["Job", { jobId: ids.jobs.balcony }];
-const openDraft = (ids) => ["QuoteEditor", { quoteId: ids.quoteId }];
-const openMeasurement = (ids) => ["MeasurementEditor", { measurementId: ids.measurements.front }];
-const openEmptyJob = (ids) => ["Job", { jobId: ids.jobs.empty }];
+const getBalconyRoute = (ids) => ["PhotoEditor", { photoId: ids.photos[0] }];
+const getPhotoRoute = (ids) => ["PhotoEditor", { photoId: ids.photoId }];
+const getJobRoute = (ids) => ["Job", { jobId: ids.jobs.balcony }];
+const getDraftRoute = (ids) => ["QuoteEditor", { quoteId: ids.quoteId }];
+const getMeasurementRoute = (ids) => ["MeasurementEditor", { measurementId: ids.measurements.front }];
+const getEmptyJobRoute = (ids) => ["Job", { jobId: ids.jobs.empty }];
 
 async function removePhotoFiles({ app, ids, load }) {
   const { filePath, thumbnailPath } = await load("db/photos").getPhoto(app.db, ids.photos[0]);
@@ -52,8 +52,8 @@ async function pressInOrder({ press, t }, keys) {
 const scrollToPhotos = ({ findText, t }) => findText(t("photos.title")).evaluate((title) => title.scrollIntoView());
 
 export const scenes = [
-  { name: "editor", hasLargeTextCheck: true, route: openBalcony, steps: moveLabel },
-  { name: "editor-empty", data: "setup", prepare: preparePlainPhoto, route: openPhoto },
+  { name: "editor", hasLargeTextCheck: true, route: getBalconyRoute, steps: moveLabel },
+  { name: "editor-empty", data: "setup", prepare: preparePlainPhoto, route: getPhotoRoute },
   {
     name: "editor-landscape",
     route: (ids) => ["PhotoEditor", { photoId: ids.photos[1] }],
@@ -61,7 +61,7 @@ export const scenes = [
   },
   {
     name: "editor-magnifier",
-    route: openBalcony,
+    route: getBalconyRoute,
     async steps({ page, press, t }) {
       await press(t("photoTools.dimension"));
       await beginDrag(page, await getPhotoPoint(page, 0.22, 0.7), await getPhotoPoint(page, 0.82, 0.785));
@@ -71,22 +71,22 @@ export const scenes = [
   },
   {
     name: "editor-zoomed",
-    route: openBalcony,
+    route: getBalconyRoute,
     steps: (controls) => pressInOrder(controls, ["common.more", "photoEditor.zoomIn"]),
   },
-  { name: "editor-loading", route: openBalcony, faults: { readFault: "stall", readMatch: "FROM photos" } },
-  { name: "editor-error", route: openBalcony, faults: { readFault: "fail", readMatch: "FROM photos" } },
-  { name: "editor-missing-file", prepare: removePhotoFiles, route: openBalcony },
-  { name: "editor-damaged-file", prepare: damagePhotoFile, route: openBalcony },
-  { name: "editor-menu", route: openBalcony, steps: ({ press, t }) => press(t("common.more")) },
+  { name: "editor-loading", route: getBalconyRoute, faults: { readFault: "stall", readMatch: "FROM photos" } },
+  { name: "editor-error", route: getBalconyRoute, faults: { readFault: "fail", readMatch: "FROM photos" } },
+  { name: "editor-missing-file", prepare: removePhotoFiles, route: getBalconyRoute },
+  { name: "editor-damaged-file", prepare: damagePhotoFile, route: getBalconyRoute },
+  { name: "editor-menu", route: getBalconyRoute, steps: ({ press, t }) => press(t("common.more")) },
   {
     name: "editor-delete",
-    route: openBalcony,
+    route: getBalconyRoute,
     steps: (controls) => pressInOrder(controls, ["common.more", "photoEditor.deletePhoto"]),
   },
   {
     name: "editor-discard",
-    route: openBalcony,
+    route: getBalconyRoute,
     async steps(controls) {
       await moveLabel(controls);
       await pressInOrder(controls, ["common.close"]);
@@ -94,24 +94,24 @@ export const scenes = [
   },
   {
     name: "editor-storage-full",
-    route: openBalcony,
+    route: getBalconyRoute,
     async steps(controls) {
       await moveLabel(controls);
       await controls.setFaults({ isStorageFull: true });
       await pressInOrder(controls, ["common.save"]);
     },
   },
-  { name: "label-new", route: openBalcony, steps: ({ page }) => clickPhoto(page, 0.5, 0.35) },
+  { name: "label-new", route: getBalconyRoute, steps: ({ page }) => clickPhoto(page, 0.5, 0.35) },
   {
     name: "label-linked",
     hasLargeTextCheck: true,
-    route: openBalcony,
+    route: getBalconyRoute,
     steps: ({ page }) => clickPhoto(page, 0.52, 0.56),
   },
-  { name: "dimension-edit", route: openBalcony, steps: ({ page }) => clickPhoto(page, 0.52, 0.135) },
+  { name: "dimension-edit", route: getBalconyRoute, steps: ({ page }) => clickPhoto(page, 0.52, 0.135) },
   {
     name: "dimension-invalid",
-    route: openBalcony,
+    route: getBalconyRoute,
     async steps(controls) {
       await drawLine(controls);
       await controls.fill(controls.t("annotation.length"), "0");
@@ -120,19 +120,19 @@ export const scenes = [
   },
   {
     name: "dimension-links",
-    route: openBalcony,
+    route: getBalconyRoute,
     async steps(controls) {
       await drawLine(controls);
       await pressInOrder(controls, ["annotation.linked"]);
     },
   },
-  { name: "job", route: openJob, steps: scrollToPhotos },
-  { name: "job-empty", route: openEmptyJob, steps: scrollToPhotos },
-  { name: "job-unreadable", prepare: removePhotoFiles, route: openJob, steps: scrollToPhotos },
-  { name: "add", route: openJob, steps: ({ press, t }) => press(t("photos.add")) },
+  { name: "job", route: getJobRoute, steps: scrollToPhotos },
+  { name: "job-empty", route: getEmptyJobRoute, steps: scrollToPhotos },
+  { name: "job-unreadable", prepare: removePhotoFiles, route: getJobRoute, steps: scrollToPhotos },
+  { name: "add", route: getJobRoute, steps: ({ press, t }) => press(t("photos.add")) },
   {
     name: "add-importing",
-    route: openJob,
+    route: getJobRoute,
     async steps(controls) {
       await controls.evaluate(({ services }) => void (services.images.takePhoto = () => new Promise(() => {})));
       await pressInOrder(controls, ["photos.add", "photos.takePhoto"]);
@@ -141,7 +141,7 @@ export const scenes = [
   {
     name: "add-denied",
     hasLargeTextCheck: true,
-    route: openJob,
+    route: getJobRoute,
     async steps(controls) {
       await controls.evaluate(({ services }) => services.images.setCameraDenied(true));
       await pressInOrder(controls, ["photos.add", "photos.takePhoto"]);
@@ -149,7 +149,7 @@ export const scenes = [
   },
   {
     name: "add-unreadable",
-    route: openJob,
+    route: getJobRoute,
     async steps(controls) {
       await controls.evaluate(({ services }) => services.images.queueImage({ bytes: new Uint8Array(8) }));
       await pressInOrder(controls, ["photos.add", "photos.chooseFromGallery"]);
@@ -157,25 +157,25 @@ export const scenes = [
   },
   {
     name: "add-from-measurement",
-    route: openMeasurement,
+    route: getMeasurementRoute,
     steps: ({ press, t }) => press(t("measurementEditor.annotatePhoto")),
   },
   {
     name: "add-job-photo",
-    route: openMeasurement,
+    route: getMeasurementRoute,
     steps: (controls) => pressInOrder(controls, ["measurementEditor.annotatePhoto", "photos.useJobPhoto"]),
   },
   {
     name: "quote",
     hasLargeTextCheck: true,
     prepare: createDraftWithPhotos,
-    route: openDraft,
+    route: getDraftRoute,
     steps: ({ press, t }) => press(t("quoteEditor.photos")),
   },
   {
     name: "quote-empty",
     prepare: createDraftWithoutPhotos,
-    route: openDraft,
+    route: getDraftRoute,
     steps: ({ press, t }) => press(t("quoteEditor.photos")),
   },
 ];

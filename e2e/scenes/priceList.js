@@ -86,8 +86,8 @@ const pressApplyChange = ({ page, t }) =>
   page.getByRole("button", { name: new RegExp(t("priceAdjustment.apply", { count: 2, number: "\\d+" })) }).click();
 
 const LIST_READ = "SELECT * FROM priceItems";
-const openItem = (ids) => ["PriceItemEditor", { priceItemId: ids.longItemId }];
-const openKit = (ids) => ["KitEditor", { kitId: ids.kitId }];
+const getItemRoute = (ids) => ["PriceItemEditor", { priceItemId: ids.longItemId }];
+const getKitRoute = (ids) => ["KitEditor", { kitId: ids.kitId }];
 const pressKey =
   (key, params) =>
   ({ press, t }) =>
@@ -124,7 +124,7 @@ export const scenes = [
   },
 
   { name: "itemNew", route: "PriceItemEditor" },
-  { name: "itemEdit", route: openItem, prepare: addEdgeCaseItems },
+  { name: "itemEdit", route: getItemRoute, prepare: addEdgeCaseItems },
   {
     name: "itemErrors",
     route: "PriceItemEditor",
@@ -135,7 +135,7 @@ export const scenes = [
   },
   {
     name: "itemStorageFull",
-    route: openItem,
+    route: getItemRoute,
     prepare: addEdgeCaseItems,
     faults: { isStorageFull: true },
     steps: pressKey("common.save"),
@@ -193,9 +193,9 @@ export const scenes = [
 
   { name: "kits", route: "Kits" },
   { name: "kitsEmpty", data: "setup", route: "Kits", prepare: deleteAllItems },
-  { name: "kitEdit", hasLargeTextCheck: true, route: openKit, prepare: findFirstKit },
+  { name: "kitEdit", hasLargeTextCheck: true, route: getKitRoute, prepare: findFirstKit },
   { name: "kitErrors", route: "KitEditor", steps: pressKey("common.save") },
-  { name: "kitDeleteQuestion", route: openKit, prepare: findFirstKit, steps: pressKey("kits.delete") },
+  { name: "kitDeleteQuestion", route: getKitRoute, prepare: findFirstKit, steps: pressKey("kits.delete") },
 
   { name: "importIntro", route: "PriceImport" },
   createImportScene("importReading", SUPPLIER_LINES, undefined, {

@@ -63,7 +63,7 @@ export function getDefaultValidUntil(settings, now) {
   return addCalendarDays(toCalendarDate(now), settings.defaultValidityDays);
 }
 
-async function takeQuoteNumber(tx, settings) {
+async function allocateQuoteNumber(tx, settings) {
   await updateSettings(tx, { nextQuoteSeq: settings.nextQuoteSeq + 1 });
   return buildQuoteNumber(tx.getNow().getFullYear(), settings.nextQuoteSeq);
 }
@@ -76,7 +76,7 @@ export async function insertDraft(tx, fields) {
   const settings = await getSettings(tx);
   const id = tx.createId();
   const now = tx.getNow();
-  const number = fields.number ?? (await takeQuoteNumber(tx, settings));
+  const number = fields.number ?? (await allocateQuoteNumber(tx, settings));
   const revision = fields.revision ?? 1;
   const row = {
     id,

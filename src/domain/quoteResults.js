@@ -16,20 +16,23 @@ function getOutcome(quote) {
   return quote.status === "sent" ? "pending" : quote.status;
 }
 
-function tallyQuotes(quotes) {
+function aggregateQuotes(quotes) {
   const amount = quotes.reduce((sum, quote) => sum.plus(roundMoney(quote.totalAmount)), new Big(0));
   return { count: quotes.length, amount };
 }
 
-function addTallies(tallies) {
-  return tallies.reduce((sum, tally) => ({ count: sum.count + tally.count, amount: sum.amount.plus(tally.amount) }));
+function sumAggregates(aggregates) {
+  return aggregates.reduce((sum, aggregate) => ({
+    count: sum.count + aggregate.count,
+    amount: sum.amount.plus(aggregate.amount),
+  }));
 }
 
-function summarizeOutcomes(getTally) {
-  const [approved, lost, pending] = OUTCOMES.map(getTally);
+function summarizeOutcomes(getAggregate) {
+  const [approved, lost, pending] = OUTCOMES.map(getAggregate);
   const closedCount = approved.count + lost.count;
   return {
-    sent: addTallies([approved, lost, pending]),
+    sent: sumAggregates([approved, lost, pending]),
     approved,
     lost,
     pending,
@@ -43,7 +46,7 @@ function summarizeMonth(quotes, monthStart) {
   const monthQuotes = quotes.filter((quote) => quote.sentAt >= startTime && quote.sentAt < endTime);
   return {
     month: toCalendarDate(monthStart),
-    ...summarizeOutcomes((outcome) => tallyQuotes(monthQuotes.filter((quote) => getOutcome(quote) === outcome))),
+    ...summarizeOutcomes((outcome) => aggregateQuotes(monthQuotes.filter((quote) => getOutcome(quote) === outcome))),
   };
 }
 
@@ -61,8 +64,8 @@ export function calculateResults(quotes, monthStarts) {
     .map((currency) => {
       const currencyQuotes = quotes.filter((quote) => quote.currency === currency);
       const months = monthStarts.map((monthStart) => summarizeMonth(currencyQuotes, monthStart));
-      const getTally = (outcome) => addTallies(months.map((month) => month[outcome]));
-      return { currency, months, ...summarizeOutcomes(getTally) };
+      const getAggregate = (outcome) => sumAggregates(months.map((month) => month[outcome]));
+      return { currency, months, ...summarizeOutcomes(getAggregate) };
     })
     .filter((result) => result.sent.count > 0)
     .sort((first, second) => second.sent.count - first.sent.count);

@@ -5,11 +5,11 @@ function isSameDecimal(before, after) {
   return before === null || after === null ? before === after : new Big(before).eq(after);
 }
 
-const compareValue = (field) => (before, after) => before[field] === after[field];
-const compareDecimal = (field) => (before, after) => isSameDecimal(before[field], after[field]);
+const createValueComparator = (field) => (before, after) => before[field] === after[field];
+const createDecimalComparator = (field) => (before, after) => isSameDecimal(before[field], after[field]);
 
 /** The type of a discount or deposit is irrelevant while its value is zero. */
-const comparePortion = (typeField, valueField) => (before, after) =>
+const createPortionComparator = (typeField, valueField) => (before, after) =>
   isSameDecimal(before[valueField], after[valueField]) &&
   (before[typeField] === after[typeField] || isSameDecimal(after[valueField], 0));
 
@@ -19,22 +19,22 @@ function serializeSize({ measurementSource }) {
 }
 
 const LINE_COMPARATORS = {
-  description: compareValue("description"),
+  description: createValueComparator("description"),
   measurement: (before, after) => serializeSize(before) === serializeSize(after),
   quantity: (before, after) => isSameDecimal(before.quantity, after.quantity) && before.unit === after.unit,
-  unitPrice: compareDecimal("unitPrice"),
-  wastePct: compareDecimal("wastePct"),
-  isOptional: compareValue("isOptional"),
+  unitPrice: createDecimalComparator("unitPrice"),
+  wastePct: createDecimalComparator("wastePct"),
+  isOptional: createValueComparator("isOptional"),
 };
 
 const QUOTE_COMPARATORS = {
-  marginPct: compareDecimal("marginPct"),
-  discount: comparePortion("discountType", "discountValue"),
-  deliveryAmount: compareDecimal("deliveryAmount"),
-  vatPct: compareDecimal("vatPct"),
-  deposit: comparePortion("depositType", "depositValue"),
-  validUntil: compareValue("validUntil"),
-  terms: compareValue("terms"),
+  marginPct: createDecimalComparator("marginPct"),
+  discount: createPortionComparator("discountType", "discountValue"),
+  deliveryAmount: createDecimalComparator("deliveryAmount"),
+  vatPct: createDecimalComparator("vatPct"),
+  deposit: createPortionComparator("depositType", "depositValue"),
+  validUntil: createValueComparator("validUntil"),
+  terms: createValueComparator("terms"),
 };
 
 function listChangedFields(comparators, before, after) {

@@ -10,10 +10,10 @@ import {
 } from "../domain/limits";
 import { parseDecimalInput } from "../domain/numberInput";
 
-/** Builds a zod rule for typed text from `check(text)`, which returns `{ value }` or `{ message }`. */
-function createRule(check) {
+/** Builds a zod rule for typed text from `parseText(text)`, which returns `{ value }` or `{ message }`. */
+function createRule(parseText) {
   return z.string().transform((text, context) => {
-    const { value, message } = check(text.trim());
+    const { value, message } = parseText(text.trim());
     if (message === undefined) return value;
     context.addIssue({ code: z.ZodIssueCode.custom, message });
     return z.NEVER;

@@ -24,7 +24,7 @@ export function createSetupSchema(format) {
 }
 
 export function createCompanySchema(format) {
-  // Only the outline is checked, since an address may contain letters such as ı and ş.
+  // Only the structure is checked, since an address may contain letters such as ı and ş.
   const isEmailOrEmpty = (text) => text === "" || /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(text);
   return z.object({
     ...createHeaderRules(format),

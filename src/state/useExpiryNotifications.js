@@ -19,17 +19,17 @@ export function useExpiryNotifications() {
   const { db, services } = app;
 
   // A failure is not shown: Home lists expired quotes regardless, and the next reconciliation retries.
-  const reconcile = useLatestCallback(() => {
+  const reconcileNotifications = useLatestCallback(() => {
     reconcileExpiryNotifications(app).catch((error) => console.warn("Expiry reconciliation failed", error));
   });
 
-  useForeground(reconcile);
+  useForeground(reconcileNotifications);
 
   useEffect(() => {
     let timer;
     function scheduleReconciliation() {
       clearTimeout(timer);
-      timer = setTimeout(reconcile, DEBOUNCE_MS);
+      timer = setTimeout(reconcileNotifications, DEBOUNCE_MS);
     }
     scheduleReconciliation();
     const unsubscribe = db.subscribe(scheduleReconciliation);
@@ -37,7 +37,7 @@ export function useExpiryNotifications() {
       unsubscribe();
       clearTimeout(timer);
     };
-  }, [db, reconcile]);
+  }, [db, reconcileNotifications]);
 
   useEffect(() => {
     const openQuote = (quoteId) => openRecord(navigation, "QuoteEditor", { quoteId });

@@ -19,13 +19,13 @@ import { CustomerDetails } from "./CustomerDetails";
 import { CustomerJobs } from "./CustomerJobs";
 import { useCustomerRemoval } from "./useCustomerRemoval";
 
-function CustomerCard({ customer }) {
+function CustomerOverview({ customer }) {
   const app = useApp();
   const { t } = app.format;
   const navigation = useNavigation();
   const showModal = useShowModal();
   const showMenu = useShowMenu();
-  const { archive, restore, requestDeletion } = useCustomerRemoval(customer);
+  const { archiveCustomer, restoreCustomer, requestDeletion } = useCustomerRemoval(customer);
   const customerId = customer.id;
 
   const openEditor = () => navigation.navigate("CustomerEditor", { customerId });
@@ -43,12 +43,12 @@ function CustomerCard({ customer }) {
       title: customer.name,
       items: [
         customer.archived
-          ? { icon: "arrow-undo-outline", label: t("customer.restore"), onPress: restore }
+          ? { icon: "arrow-undo-outline", label: t("customer.restore"), onPress: restoreCustomer }
           : {
               icon: "archive-outline",
               label: t("customer.archive"),
               subtitle: t("customer.archiveHint"),
-              onPress: archive,
+              onPress: archiveCustomer,
             },
         { icon: "trash-outline", label: t("customer.delete"), isDestructive: true, onPress: requestDeletion },
       ],
@@ -78,7 +78,7 @@ function CustomerCard({ customer }) {
           icon="archive-outline"
           title={t("customers.archived")}
           message={t("customer.archivedMessage")}
-          actions={[{ label: t("customer.restore"), onPress: restore }]}
+          actions={[{ label: t("customer.restore"), onPress: restoreCustomer }]}
         />
       )}
       <CustomerDetails customer={customer} onEdit={openEditor} />
@@ -92,7 +92,7 @@ export function CustomerScreen({ route }) {
   const { t } = useFormat();
   const query = useDatabaseQuery(getCustomer, route.params.customerId);
   return query.data ? (
-    <CustomerCard customer={query.data} />
+    <CustomerOverview customer={query.data} />
   ) : (
     <PendingScreen title={t("customer.title")} query={query} />
   );

@@ -9,7 +9,7 @@ import { useApp } from "../../state/appContext";
 import { showToast } from "../../state/toasts";
 import { useAction } from "../../state/useAction";
 
-/** Returns `{ archive, restore, requestDeletion }` for `customer`, with their dialogs and messages. */
+/** Returns `{ archiveCustomer, restoreCustomer, requestDeletion }` for `customer`, with their dialogs and messages. */
 export function useCustomerRemoval(customer) {
   const app = useApp();
   const { db, format } = app;
@@ -50,7 +50,7 @@ export function useCustomerRemoval(customer) {
     showToast(t("customer.deletedToast"));
   });
 
-  const [archive] = useAction(() => saveArchived(true));
-  const [restore] = useAction(() => saveArchived(false));
-  return { archive, restore, requestDeletion };
+  const [archiveCustomer] = useAction(() => saveArchived(true));
+  const [restoreCustomer] = useAction(() => saveArchived(false));
+  return { archiveCustomer, restoreCustomer, requestDeletion };
 }

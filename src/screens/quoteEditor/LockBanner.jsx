@@ -16,16 +16,16 @@ export function LockBanner() {
   const quote = useQuoteFields("status", "superseded", "validUntil", "sentAt", "closedAt", "jobId");
   const status = getDisplayStatus(quote, parseCalendarDate(today));
 
-  const revise = { label: t("quoteEditor.newRevision"), onPress: lifecycle.createRevision };
-  const markLost = { label: t("lifecycle.markLost"), onPress: lifecycle.markLost };
-  const followUp = { label: t("followUp.action"), onPress: lifecycle.sendFollowUp };
+  const reviseAction = { label: t("quoteEditor.newRevision"), onPress: lifecycle.createRevision };
+  const markLostAction = { label: t("lifecycle.markLost"), onPress: lifecycle.markLost };
+  const followUpAction = { label: t("followUp.action"), onPress: lifecycle.sendFollowUp };
   const workshopSheet = {
     label: t("workshop.title"),
     onPress: () => navigation.navigate("WorkshopSheet", { jobId: quote.jobId }),
   };
   const { date, ...appearance } = {
-    sent: { tone: "info", date: quote.sentAt, actions: [followUp, revise, markLost] },
-    expired: { tone: "warning", date: quote.validUntil, actions: [followUp, revise, markLost] },
+    sent: { tone: "info", date: quote.sentAt, actions: [followUpAction, reviseAction, markLostAction] },
+    expired: { tone: "warning", date: quote.validUntil, actions: [followUpAction, reviseAction, markLostAction] },
     approved: { tone: "success", date: quote.closedAt, actions: quote.jobId ? [workshopSheet] : [] },
     lost: { tone: "danger", date: quote.closedAt },
     superseded: { tone: "neutral", date: quote.sentAt },

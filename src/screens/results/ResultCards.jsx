@@ -13,18 +13,18 @@ import { ResultsChart } from "./ResultsChart";
 
 function WinRateCard({ result: { winRatePct, approved, lost } }) {
   const { t, formatPercent } = useFormat();
-  const hasAnswers = winRatePct !== null;
+  const hasClosedQuotes = winRatePct !== null;
   return (
     <Card style={styles.winRate}>
       <View accessible style={styles.winRateHeading}>
         <Text variant="row">{t("results.winRate")}</Text>
-        <Text variant="figure" color={hasAnswers ? "accent" : "textSecondary"} isFigure>
-          {hasAnswers ? formatPercent(winRatePct) : "–"}
+        <Text variant="figure" color={hasClosedQuotes ? "accent" : "textSecondary"} isFigure>
+          {hasClosedQuotes ? formatPercent(winRatePct) : "–"}
         </Text>
       </View>
-      {hasAnswers && <ProgressBar label={t("results.winRate")} progress={winRatePct / 100} />}
+      {hasClosedQuotes && <ProgressBar label={t("results.winRate")} progress={winRatePct / 100} />}
       <Text variant="secondary">
-        {hasAnswers
+        {hasClosedQuotes
           ? t("results.winRateDetail", { approvedCount: approved.count, count: approved.count + lost.count })
           : t("results.noAnswers")}
       </Text>

@@ -49,11 +49,11 @@ export function PhotoEditor({ title, annotatedPhoto, image, fonts, measurementId
       setFrame({ scene, view: { width: layout.width, height: layout.height } });
   }
 
-  const [save, isSaving] = useAction(async () => {
+  const [saveAnnotations, isSaving] = useAction(async () => {
     if (hasChanges) await replacePhotoAnnotations(app.db, photo.id, annotations);
     closeEditor();
   });
-  const [share, isSharing] = useAction(() => sharePhoto(app, { ...annotatedPhoto, annotations }, title));
+  const [shareImage, isSharing] = useAction(() => sharePhoto(app, { ...annotatedPhoto, annotations }, title));
   const deletePhoto = useDeletePhoto(photo, closeEditor);
   const showMenu = useEditorMenu({ canvasState, frame, addAnnotation: editor.addAnnotation, deletePhoto });
 
@@ -65,7 +65,12 @@ export function PhotoEditor({ title, annotatedPhoto, image, fonts, measurementId
         isDisabled={!hasChanges}
         onPress={editor.undo}
       />
-      <HeaderButton icon="share-outline" label={format.t("photoEditor.share")} isDisabled={isSharing} onPress={share} />
+      <HeaderButton
+        icon="share-outline"
+        label={format.t("photoEditor.share")}
+        isDisabled={isSharing}
+        onPress={shareImage}
+      />
       {isCompact && <HeaderButton icon="ellipsis-horizontal" label={format.t("common.more")} onPress={showMenu} />}
     </>
   );
@@ -90,7 +95,7 @@ export function PhotoEditor({ title, annotatedPhoto, image, fonts, measurementId
         isSaving={isSaving}
         onToolChange={setTool}
         onMore={showMenu}
-        onSave={save}
+        onSave={saveAnnotations}
       />
     </EditorFrame>
   );
