@@ -37,18 +37,19 @@ function calculateLineQuantity(measurement, { basis, factor, minimumQuantity }) 
   };
 }
 
-// A typed quantity has no basis, so neither a factor nor a minimum applies to it.
-function createTypedQuantity(measurement, quantity) {
+/** Returns the `measurementSource` of a typed quantity, which has no basis, so no factor or minimum applies to it. */
+export function createTypedSource(measurement) {
   return {
-    quantity: toQuantityText(quantity),
-    measurementSource: {
-      measurement: createMeasurementSnapshot(measurement),
-      basis: null,
-      factor: null,
-      minimumQuantity: null,
-      measuredQuantity: null,
-    },
+    measurement: createMeasurementSnapshot(measurement),
+    basis: null,
+    factor: null,
+    minimumQuantity: null,
+    measuredQuantity: null,
   };
+}
+
+function createTypedQuantity(measurement, quantity) {
+  return { quantity: toQuantityText(quantity), measurementSource: createTypedSource(measurement) };
 }
 
 function findUnitBasis(measurement, unit) {

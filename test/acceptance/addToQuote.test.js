@@ -9,7 +9,7 @@ import { createTestJob, FRONT } from "../support/measurementFixtures";
 import { createTestItem } from "../support/priceItems";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { fillIn, tap } from "../support/user";
+import { fillIn, selectOption, tap } from "../support/user";
 
 let app;
 let jobId;
@@ -86,6 +86,18 @@ test("a draft offers the new quantity after its measurement is edited", async ()
   expect(await listOpenQuoteLines()).toEqual([["Glass panel", "9"]]);
   await tap("Use 7.500\u00a0m²");
   expect(await listOpenQuoteLines()).toEqual([["Glass panel", "7.5"]]);
+});
+
+test("a line whose unit was changed keeps its quantity when its measurement is edited", async () => {
+  const measurementId = await addFrontAs("Glass panel");
+  await tap("Glass panel");
+  await selectOption("Unit", "sheet");
+  await tap("Save");
+  await openRoute("MeasurementEditor", { measurementId });
+  await typeOnKeypad("100");
+  await tap("Save");
+  await tap("Update the details");
+  expect(await listOpenQuoteLines()).toEqual([["Glass panel", "9"]]);
 });
 
 describe("an item in another unit", () => {

@@ -8,6 +8,7 @@ import { SelectField } from "../../components/fields/SelectField";
 import { SwitchRow } from "../../components/fields/SwitchRow";
 import { Sheet } from "../../components/modals/Sheet";
 import { addEditedLine } from "../../db/quoteEditing";
+import { createTypedSource } from "../../domain/measurementLines";
 import { calculateLineTotal } from "../../domain/quoteTotals";
 import { createLineSchema } from "../../forms/quoteSchemas";
 import { useValidatedForm } from "../../forms/useValidatedForm";
@@ -39,7 +40,7 @@ function FormSwitch({ form, name, ...props }) {
 /** A quantity in another unit no longer comes from the measurement, so later changes to that must not offer one. */
 function getMeasurementSource(line, unit) {
   if (!line.measurementSource || unit === line.unit) return line.measurementSource;
-  return { ...line.measurementSource, basis: null, factor: null, minimumQuantity: null, measuredQuantity: null };
+  return createTypedSource(line.measurementSource.measurement);
 }
 
 /** Edits `line`, or adds it to the quote if it has no id yet. `isListPriceMissing` presets saving its price to the list. */
