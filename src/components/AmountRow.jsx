@@ -25,7 +25,9 @@ export function AmountRow({ leading, label, amount, amountColor, isStrong, child
           {children}
         </View>
       </View>
-      <AmountText amount={amount} variant={isStrong ? "row" : "amount"} color={amountColor} style={styles.amount} />
+      {Boolean(amount) && (
+        <AmountText amount={amount} variant={isStrong ? "row" : "amount"} color={amountColor} style={styles.amount} />
+      )}
     </View>
   );
 }

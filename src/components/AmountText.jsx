@@ -8,7 +8,7 @@ const CHARACTER_WIDTH_RATIO = 0.57;
 const RESERVED_WIDTH = 104;
 
 /** A formatted `amount`. It follows the text size only as far as it fits on one line, so its digits never split. */
-export function AmountText({ amount = "", variant = "row", maxFontSizeMultiplier = MAX_FONT_SCALE, ...props }) {
+export function AmountText({ amount, variant = "row", maxFontSizeMultiplier = MAX_FONT_SCALE, ...props }) {
   const { width } = useWindowDimensions();
   const unscaledWidth = amount.length * typography[variant].fontSize * CHARACTER_WIDTH_RATIO;
   const fittingScale = Math.max((width - RESERVED_WIDTH) / unscaledWidth, 1);
