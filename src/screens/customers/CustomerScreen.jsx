@@ -65,7 +65,7 @@ function CustomerOverview({ customer }) {
     <BottomBar>
       <ButtonRow>
         <Button variant="secondary" label={t("job.new")} onPress={addJob} style={BUTTON_GROW} />
-        <Button icon="add" label={t("job.newQuote")} onPress={addQuote} style={BUTTON_GROW} />
+        <Button icon="add" label={t("quotes.new")} onPress={addQuote} style={BUTTON_GROW} />
       </ButtonRow>
     </BottomBar>
   );

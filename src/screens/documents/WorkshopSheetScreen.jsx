@@ -32,7 +32,7 @@ export function WorkshopSheetScreen({ navigation, route }) {
           icon="construct-outline"
           title={t("workshop.emptyTitle")}
           message={t("workshop.emptyMessage")}
-          action={{ icon: "add", label: t("workshop.addMeasurement"), onPress: addMeasurement }}
+          action={{ icon: "add", label: t("measurements.new"), onPress: addMeasurement }}
         />
       </Screen>
     );

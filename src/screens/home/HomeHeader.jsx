@@ -31,7 +31,7 @@ export function HomeHeader() {
         label={t("home.search")}
         onPress={() => navigation.navigate("Quotes", { shouldFocusSearch: true })}
       />
-      <IconButton icon="settings-outline" label={t("home.settings")} onPress={() => navigation.navigate("Settings")} />
+      <IconButton icon="settings-outline" label={t("settings.title")} onPress={() => navigation.navigate("Settings")} />
     </View>
   );
 }

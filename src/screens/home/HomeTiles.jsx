@@ -10,9 +10,9 @@ import { useLayout } from "../../theme/useLayout";
 const COUNT_TONES = { draft: undefined, sent: "info", expired: "warning" };
 
 const SHORTCUTS = [
-  { routeName: "Customers", icon: "people-outline", tone: "info" },
-  { routeName: "PriceList", icon: "pricetags-outline", tone: "purple" },
-  { routeName: "Measurements", icon: "resize-outline", tone: "teal" },
+  { routeName: "Customers", titleKey: "customers.title", icon: "people-outline", tone: "info" },
+  { routeName: "PriceList", titleKey: "priceList.title", icon: "pricetags-outline", tone: "purple" },
+  { routeName: "Measurements", titleKey: "measurements.title", icon: "resize-outline", tone: "teal" },
 ];
 
 // A third of a narrower screen cannot hold the longest label, so the tiles are then sized by their labels.
@@ -61,12 +61,12 @@ export function ShortcutTiles() {
   const rowTileStyle = relativeWidth < MIN_WIDTH_FOR_EQUAL_TILES ? styles.fittedShortcut : styles.equalShortcut;
   return (
     <View style={isStacked ? styles.column : styles.row}>
-      {SHORTCUTS.map(({ routeName, icon, tone }) => (
+      {SHORTCUTS.map(({ routeName, titleKey, icon, tone }) => (
         <OptionCard
           key={routeName}
           icon={icon}
           tone={tone}
-          title={t(`home.hub.${routeName}`)}
+          title={t(titleKey)}
           isVertical={!isStacked}
           onPress={() => navigation.navigate(routeName)}
           style={!isStacked && rowTileStyle}

@@ -55,7 +55,7 @@ function JobOverview({ job }) {
     <BottomBar>
       <ButtonRow>
         <Button variant="secondary" label={t("workshop.title")} onPress={openWorkshopSheet} style={BUTTON_GROW} />
-        <Button label={t("job.newQuote")} onPress={addQuote} style={BUTTON_GROW} />
+        <Button label={t("quotes.new")} onPress={addQuote} style={BUTTON_GROW} />
       </ButtonRow>
     </BottomBar>
   );

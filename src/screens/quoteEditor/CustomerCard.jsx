@@ -63,7 +63,7 @@ export function CustomerCard() {
       isDraft &&
         job && {
           icon: "create-outline",
-          label: t("quoteEditor.editJob"),
+          label: t("job.edit"),
           subtitle: t("quoteEditor.editJobHint"),
           onPress: () => showModal(JobEditorModal, { jobId }),
         },

@@ -76,7 +76,7 @@ export function ItemLine({ line, isDraft }) {
     <>
       <LineButton
         title={line.description}
-        amount={isUnpriced ? t("quoteEditor.noPrice") : format.formatAmount(calculateLineTotal(line))}
+        amount={isUnpriced ? t("priceItem.noPrice") : format.formatAmount(calculateLineTotal(line))}
         amountColor={isUnpriced ? "warning" : pricedColor}
         onPress={isDraft ? openLineEditor : undefined}
       >

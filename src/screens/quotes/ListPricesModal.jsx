@@ -35,7 +35,7 @@ export function ListPricesModal({ differences, onClose }) {
             </Text>
             <Text variant="secondary" isFigure>
               {t("comparison.change", {
-                before: line.unitPrice === null ? t("comparison.noPrice") : formatAmount(line.unitPrice),
+                before: line.unitPrice === null ? t("priceItem.noPrice") : formatAmount(line.unitPrice),
                 after: formatAmount(listPrice),
               })}
             </Text>

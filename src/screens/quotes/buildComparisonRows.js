@@ -2,7 +2,7 @@ import { calculateLineTotal, isSection } from "../../domain/quoteTotals";
 import { describeLineSource } from "../../i18n/measurementText";
 
 function formatPrice({ unitPrice }, format) {
-  return unitPrice === null ? format.t("comparison.noPrice") : format.formatAmount(unitPrice);
+  return unitPrice === null ? format.t("priceItem.noPrice") : format.formatAmount(unitPrice);
 }
 
 function formatPortion(type, value, format) {
