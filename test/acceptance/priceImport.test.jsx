@@ -52,7 +52,7 @@ describe("the preview", () => {
     expect(screen.getByText("“soon” is not a number.")).toBeOnTheScreen();
   });
 
-  test("stays when storage is full, and imports once there is room", async () => {
+  test("can be imported again after a full disk has been freed", async () => {
     const { db, appDriver } = await chooseLines(lines, storedItems);
     const freeStorage = await fillStorage(appDriver);
     await tap("Import 2 items");
