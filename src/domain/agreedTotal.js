@@ -6,6 +6,15 @@ function calculateDiscountedTotals(quote, discountType, discountValue) {
   return calculateTotalsFromSubtotal(quote.subtotal, { ...quote, discountType, discountValue });
 }
 
+/** Returns what `totals` leave above the user's own prices, which may be negative. */
+export function calculateRemainingMargin({ marginAmount, discountAmount }) {
+  return marginAmount.minus(discountAmount);
+}
+
+export function isBelowOwnPrices(totals) {
+  return roundMoney(calculateRemainingMargin(totals)).lt(0);
+}
+
 /** Returns the totals, as displayed, with a 100% discount (delivery with its VAT) and with no discount. */
 export function getAgreedTotalRange(quote) {
   return {
@@ -34,6 +43,6 @@ export function calculateAgreedTotal(quote, agreedTotal) {
   return {
     changes: { discountType: "amount", discountValue: totals.discountAmount.toFixed() },
     totals,
-    remainingMargin: totals.marginAmount.minus(totals.discountAmount),
+    remainingMargin: calculateRemainingMargin(totals),
   };
 }

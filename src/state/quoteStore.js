@@ -76,7 +76,9 @@ export function createQuoteStore(db, quoteId) {
 
   const loader = createQueryLoader(
     () => getQuoteDetails(db, quoteId),
-    ({ data, error }) => store.setState((state) => ({ isLoading: false, error, ...applyDetails(state, data) })),
+    // A failed reload keeps the quote, which an open form still reads.
+    ({ data, error }) =>
+      store.setState((state) => ({ isLoading: false, error, ...(!error && applyDetails(state, data)) })),
   );
 
   /** Loads the quote and keeps it current. Returns the function that stops that. */

@@ -60,6 +60,15 @@ describe("after the list price has risen", () => {
     expect(screen.getByLabelText("Total: ₺12,990.00")).toBeOnTheScreen();
   });
 
+  test("quote option duplicate: cancelling the offer keeps the typed customer", async () => {
+    await startDuplicate();
+    await tap("Add customer");
+
+    await tap("Cancel");
+
+    expect(screen.getByLabelText("Customer name")).toHaveDisplayValue("Hill School");
+  });
+
   test.each([
     ["Use current prices", "Total: ₺12,990.00"],
     ["Keep quoted prices", "Total: ₺12,000.00"],

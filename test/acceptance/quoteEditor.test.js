@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import { createPriceItem, getPriceItem } from "../../src/db/priceItems";
+import { createPriceItem } from "../../src/db/priceItems";
 import { listQuoteLines } from "../../src/db/quoteLines";
 import { getQuote } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
@@ -7,14 +7,9 @@ import { chooseMenuItem, openDraft, openQuote } from "../support/quoteEditor";
 import { createDraftFixture, createSentFixture, FITTING_LINE, GLASS_LINE } from "../support/quoteFixtures";
 import { getCurrentRoute } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { doubleTap, fillIn, pickDate, pressReturnKey, selectOption, tap, waitUntilIdle } from "../support/user";
+import { doubleTap, fillIn, pickDate, selectOption, tap, waitUntilIdle } from "../support/user";
 
-async function openDraftWithUnpricedItem() {
-  const app = await createTestApp();
-  const priceItemId = await createPriceItem(app.db, { name: "Glass panel", kind: "material", unit: "m2" });
-  const quoteId = await createDraftFixture(app, { lines: [{ ...GLASS_LINE, unitPrice: null, priceItemId }] });
-  return { ...(await openQuote(app, quoteId)), priceItemId };
-}
+const UNPRICED_LINE = { ...GLASS_LINE, unitPrice: null };
 
 async function listDescriptions({ db, quoteId }) {
   return (await listQuoteLines(db, quoteId)).map((line) => line.description);
@@ -35,7 +30,7 @@ test("acceptance check 5: margin, discount, delivery and VAT give net 11,786.00 
 });
 
 test("acceptance check 6: a line without a price blocks the PDF and is highlighted", async () => {
-  await openDraftWithUnpricedItem();
+  await openDraft({ lines: [UNPRICED_LINE] });
   await tap("Preview");
 
   expect(getCurrentRoute().name).toBe("QuoteEditor");
@@ -51,65 +46,9 @@ test("a quote without lines cannot be sent", async () => {
 });
 
 test("a line without a price blocks Mark as sent", async () => {
-  const { db, quoteId } = await openDraftWithUnpricedItem();
+  const { db, quoteId } = await openDraft({ lines: [UNPRICED_LINE] });
   await chooseMenuItem("Mark as sent");
   expect((await getQuote(db, quoteId)).status).toBe("draft");
-});
-
-describe("a price typed in place", () => {
-  test("completes the total", async () => {
-    await openDraftWithUnpricedItem();
-    await fillIn("Price of Glass panel", "1000");
-    await pressReturnKey("Price of Glass panel");
-    expect(screen.getByLabelText("Total: ₺9,900.00")).toBeOnTheScreen();
-  });
-
-  test("is saved to the price list", async () => {
-    const { db, priceItemId } = await openDraftWithUnpricedItem();
-    await fillIn("Price of Glass panel", "1000");
-    await pressReturnKey("Price of Glass panel");
-    expect(await getPriceItem(db, priceItemId)).toMatchObject({ unitPrice: "1000", currency: "TRY" });
-  });
-
-  test("stays out of the price list when the user says so", async () => {
-    const { db, priceItemId } = await openDraftWithUnpricedItem();
-    await tap("Save this price to my list");
-    await fillIn("Price of Glass panel", "1000");
-    await pressReturnKey("Price of Glass panel");
-    expect((await getPriceItem(db, priceItemId)).unitPrice).toBeNull();
-  });
-
-  test("is saved before the quote is sent", async () => {
-    const { services } = await openDraftWithUnpricedItem();
-    await fillIn("Price of Glass panel", "1000");
-    await tap("Send");
-    await screen.findByText("Mark as sent?");
-    expect(services.printing.documents[0].html).toContain("9,900.00");
-  });
-
-  test("is saved when the user leaves", async () => {
-    const { db, quoteId } = await openDraftWithUnpricedItem();
-    await fillIn("Price of Glass panel", "1000");
-    await tap("Back");
-    expect(getCurrentRoute().name).toBe("Home");
-    expect((await getQuote(db, quoteId)).totalAmount).toBe("9900");
-  });
-
-  test("gets a message when it is ambiguous", async () => {
-    await openDraftWithUnpricedItem();
-    await fillIn("Price of Glass panel", "1,250");
-    await pressReturnKey("Price of Glass panel");
-    expect(screen.getByText("Is that 1250 or 1.25? Type it as one of these.")).toBeOnTheScreen();
-  });
-
-  test("stays on screen when storage is full", async () => {
-    const { appDriver } = await openDraftWithUnpricedItem();
-    await fillStorage(appDriver);
-    await fillIn("Price of Glass panel", "1000");
-    await pressReturnKey("Price of Glass panel");
-    expect(screen.getByText("Storage full, not saved")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Price of Glass panel")).toHaveDisplayValue("1000");
-  });
 });
 
 describe("lines", () => {

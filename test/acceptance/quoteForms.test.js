@@ -4,7 +4,7 @@ import { listQuoteLines } from "../../src/db/quoteLines";
 import { getQuote } from "../../src/db/quotes";
 import { chooseMenuItem, openDraft } from "../support/quoteEditor";
 import { FITTING_LINE, GLASS_LINE } from "../support/quoteFixtures";
-import { doubleTap, fillIn, tap } from "../support/user";
+import { doubleTap, fillIn, selectOption, tap } from "../support/user";
 
 test("quick taps on Move down each move the line", async () => {
   const { db, quoteId } = await openDraft({ lines: [GLASS_LINE, FITTING_LINE, FITTING_LINE] });
@@ -20,6 +20,30 @@ test("a percentage's range error goes when the discount becomes an amount", asyn
   await tap("Save");
   await tap("TRY");
   expect(screen.queryByText("Enter a number from 0 to 100.")).toBeNull();
+});
+
+test("quote option agreed total: a later edit that takes the quote below the user's own prices gets a warning", async () => {
+  await openDraft({ marginPct: "20", discountType: "amount", discountValue: "1500" });
+  await tap("Glass panel");
+  await fillIn("Quantity", "5");
+  await tap("Save");
+  expect(screen.getByText("This is ₺400.00 below your own prices.")).toBeOnTheScreen();
+});
+
+test("a percentage discount without a margin gets no warning", async () => {
+  await openDraft({ discountValue: "5" });
+  expect(screen.queryByText(/below your own prices/)).toBeNull();
+});
+
+test("a line's form stays open when the quote cannot be read again", async () => {
+  const { appDriver } = await openDraft({ lines: [GLASS_LINE, FITTING_LINE] });
+  await tap("Glass panel");
+  await fillIn("Quantity", "5");
+  await appDriver.exec("ALTER TABLE quotePhotos RENAME TO unreadable");
+  await tap("Move down");
+  await fillIn("Unit price", "900");
+  await selectOption("Unit", "m");
+  expect(screen.getByLabelText("Quantity")).toHaveDisplayValue("5");
 });
 
 describe("a free-text line", () => {

@@ -1,13 +1,22 @@
 import { screen } from "@testing-library/react-native";
 import { addMeasurementToQuote } from "../../src/actions/measurements";
 import { listQuoteMeasurements, updateMeasurement } from "../../src/db/measurements";
-import { getPriceItem } from "../../src/db/priceItems";
+import { createPriceItem, getPriceItem } from "../../src/db/priceItems";
 import { getQuote } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
 import { createTestItem } from "../support/priceItems";
-import { openDraft, openQuote } from "../support/quoteEditor";
+import { openQuote } from "../support/quoteEditor";
 import { createDraftFixture, GLASS_LINE } from "../support/quoteFixtures";
-import { fillIn, tap } from "../support/user";
+import { getCurrentRoute } from "../support/renderApp";
+import { fillStorage } from "../support/storageFull";
+import { fillIn, pressReturnKey, tap } from "../support/user";
+
+async function openDraftWithUnpricedItem() {
+  const app = await createTestApp();
+  const priceItemId = await createPriceItem(app.db, { name: "Glass panel", kind: "material", unit: "m2" });
+  const quoteId = await createDraftFixture(app, { lines: [{ ...GLASS_LINE, unitPrice: null, priceItemId }] });
+  return { ...(await openQuote(app, quoteId)), priceItemId };
+}
 
 async function openDraftWithChangedMeasurement() {
   const app = await createTestApp();
@@ -24,6 +33,62 @@ async function openDraftWithChangedMeasurement() {
   return openQuote(app, quoteId);
 }
 
+describe("a price typed in place", () => {
+  test("completes the total", async () => {
+    await openDraftWithUnpricedItem();
+    await fillIn("Price of Glass panel", "1000");
+    await pressReturnKey("Price of Glass panel");
+    expect(screen.getByLabelText("Total: ₺9,900.00")).toBeOnTheScreen();
+  });
+
+  test("is saved to the price list", async () => {
+    const { db, priceItemId } = await openDraftWithUnpricedItem();
+    await fillIn("Price of Glass panel", "1000");
+    await pressReturnKey("Price of Glass panel");
+    expect(await getPriceItem(db, priceItemId)).toMatchObject({ unitPrice: "1000", currency: "TRY" });
+  });
+
+  test("stays out of the price list when the user says so", async () => {
+    const { db, priceItemId } = await openDraftWithUnpricedItem();
+    await tap("Save this price to my list");
+    await fillIn("Price of Glass panel", "1000");
+    await pressReturnKey("Price of Glass panel");
+    expect((await getPriceItem(db, priceItemId)).unitPrice).toBeNull();
+  });
+
+  test("is saved before the quote is sent", async () => {
+    const { services } = await openDraftWithUnpricedItem();
+    await fillIn("Price of Glass panel", "1000");
+    await tap("Send");
+    await screen.findByText("Mark as sent?");
+    expect(services.printing.documents[0].html).toContain("9,900.00");
+  });
+
+  test("is saved when the user leaves", async () => {
+    const { db, quoteId } = await openDraftWithUnpricedItem();
+    await fillIn("Price of Glass panel", "1000");
+    await tap("Back");
+    expect(getCurrentRoute().name).toBe("Home");
+    expect((await getQuote(db, quoteId)).totalAmount).toBe("9900");
+  });
+
+  test("gets a message when it is ambiguous", async () => {
+    await openDraftWithUnpricedItem();
+    await fillIn("Price of Glass panel", "1,250");
+    await pressReturnKey("Price of Glass panel");
+    expect(screen.getByText("Is that 1250 or 1.25? Type it as one of these.")).toBeOnTheScreen();
+  });
+
+  test("stays on screen when storage is full", async () => {
+    const { appDriver } = await openDraftWithUnpricedItem();
+    await fillStorage(appDriver);
+    await fillIn("Price of Glass panel", "1000");
+    await pressReturnKey("Price of Glass panel");
+    expect(screen.getByText("Storage full, not saved")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Price of Glass panel")).toHaveDisplayValue("1000");
+  });
+});
+
 test("a price being typed survives accepting the measurement's new quantity", async () => {
   await openDraftWithChangedMeasurement();
   await fillIn("Price of Glass panel", "1000");
@@ -33,7 +98,7 @@ test("a price being typed survives accepting the measurement's new quantity", as
 
 describe("a price that is still being typed", () => {
   beforeEach(async () => {
-    await openDraft({ lines: [{ ...GLASS_LINE, unitPrice: null }] });
+    await openDraftWithUnpricedItem();
     await fillIn("Price of Glass panel", "1000");
   });
 

@@ -1,5 +1,5 @@
 import { startQuote } from "../../src/actions/startQuote";
-import { createCustomer } from "../../src/db/customers";
+import { createCustomer, getCustomer, setCustomerArchived } from "../../src/db/customers";
 import { getQuote } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
 
@@ -23,6 +23,16 @@ test("uses an existing customer", async () => {
   const customerId = await createCustomer(app.db, { name: "Hill School" });
 
   expect(await getQuote(app.db, await startQuote(app, { customerId }))).toMatchObject({ customerId });
+});
+
+test("restores an archived customer", async () => {
+  const app = await createTestApp();
+  const customerId = await createCustomer(app.db, { name: "Hill School" });
+  await setCustomerArchived(app.db, customerId, true);
+
+  await startQuote(app, { customerId });
+
+  expect((await getCustomer(app.db, customerId)).archived).toBe(false);
 });
 
 test("leaves no customer or job when the draft cannot be written", async () => {

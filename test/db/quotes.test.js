@@ -40,6 +40,15 @@ describe("createDraft", () => {
     expect((await createQuote()).marginPct).toBe("17.5");
   });
 
+  test("ignores a margin that was saved unchanged on an older draft", async () => {
+    const olderDraftId = await createDraftFixture(app, { marginPct: "5" });
+    await createDraftFixture(app, { marginPct: "20" });
+
+    await updateDraft(db, olderDraftId, { marginPct: "5", discountValue: "10" });
+
+    expect((await createQuote()).marginPct).toBe("20");
+  });
+
   test("a later currency change leaves the quote's currency", async () => {
     const { id } = await createQuote();
 

@@ -18,7 +18,7 @@ import { DuplicatePhoneBanner } from "./DuplicatePhoneBanner";
 
 /**
  * One field searches the customers and names a new one. Awaits `onSelect({ customerId } | { newCustomer })` and closes
- * with its result, or stays open if it throws.
+ * with its result, or stays open if it throws or resolves to false.
  */
 export function CustomerPickerModal({ title, onSelect, onClose }) {
   const { t } = useFormat();
@@ -29,7 +29,10 @@ export function CustomerPickerModal({ title, onSelect, onClose }) {
   const name = searchText.trim();
   const query = usePagedQuery(listCustomers, { query: name });
 
-  const [submitSelection, isSelecting] = useAction(async (selection) => onClose(await onSelect(selection)));
+  const [submitSelection, isSelecting] = useAction(async (selection) => {
+    const result = await onSelect(selection);
+    if (result !== false) onClose(result);
+  });
   const selectExistingCustomer = (customer) => submitSelection({ customerId: customer.id });
   const selectNewCustomer = () => submitSelection({ newCustomer: { name, phone: phone.trim() } });
 

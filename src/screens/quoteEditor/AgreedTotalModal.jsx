@@ -1,15 +1,14 @@
 import { useState } from "react";
-import { Banner } from "../../components/Banner";
 import { Button } from "../../components/Button";
 import { CardList } from "../../components/Card";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/modals/Sheet";
 import { updateDraft } from "../../db/quotes";
-import { calculateAgreedTotal, getAgreedTotalRange } from "../../domain/agreedTotal";
-import { roundMoney } from "../../domain/decimal";
+import { calculateAgreedTotal, getAgreedTotalRange, isBelowOwnPrices } from "../../domain/agreedTotal";
 import { createAgreedTotalRule } from "../../forms/quoteSchemas";
 import { useApp } from "../../state/appContext";
 import { useAction } from "../../state/useAction";
+import { BelowPricesBanner } from "./BelowPricesBanner";
 import { TotalsRow } from "./TotalsRow";
 
 /** Returns the result of calculateAgreedTotal for the typed `text`, or `{ message, errorCode }`. */
@@ -29,7 +28,6 @@ export function AgreedTotalModal({ quote, onClose }) {
   const [text, setText] = useState("");
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { message, errorCode, changes, totals, remainingMargin } = evaluateInput(quote, text, format);
-  const isBelowOwnPrices = Boolean(changes) && roundMoney(remainingMargin).lt(0);
 
   const [saveForm] = useAction(async () => {
     setIsSubmitted(true);
@@ -58,12 +56,7 @@ export function AgreedTotalModal({ quote, onClose }) {
         onChangeText={setText}
         onSubmitEditing={() => saveForm()}
       />
-      {isBelowOwnPrices && (
-        <Banner
-          tone="danger"
-          message={t("agreedTotal.belowOwnPrices", { amount: formatMoney(remainingMargin.abs(), quote.currency) })}
-        />
-      )}
+      {changes && <BelowPricesBanner totals={totals} currency={quote.currency} />}
       {changes && (
         <CardList>
           <TotalsRow label={t("quoteEditor.discount")} amount={formatAmount(totals.discountAmount.neg())} />
@@ -71,7 +64,7 @@ export function AgreedTotalModal({ quote, onClose }) {
             label={t("agreedTotal.remaining")}
             note={t("quoteEditor.marginNote")}
             amount={formatAmount(remainingMargin)}
-            amountColor={isBelowOwnPrices ? "danger" : "success"}
+            amountColor={isBelowOwnPrices(totals) ? "danger" : "success"}
           />
         </CardList>
       )}

@@ -20,7 +20,7 @@ export function QuoteEditorScreen({ navigation, route }) {
 
   useEffect(() => store.connect(navigation), [store, navigation]);
 
-  if (!hasQuote) {
+  if (!hasQuote || error) {
     return <PendingScreen title={format.t("quoteEditor.title")} query={{ isLoading, error, reload: store.reload }} />;
   }
   return (

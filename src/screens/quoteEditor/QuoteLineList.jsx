@@ -3,10 +3,12 @@ import { StyleSheet, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 import { CONTENT_PADDING } from "../../components/KeyboardLayout";
 import { KeyboardSpacer } from "../../components/KeyboardSpacer";
+import { calculateTotalsFromSubtotal, isQuoteComplete } from "../../domain/quoteTotals";
 import { useApp } from "../../state/appContext";
 import { showErrorToast } from "../../state/toasts";
 import { spacing } from "../../theme/tokens";
 import { AddLineButtons } from "./AddLineButtons";
+import { BelowPricesBanner } from "./BelowPricesBanner";
 import { CustomerCard } from "./CustomerCard";
 import { DetailsCard } from "./DetailsCard";
 import { LineCell } from "./LineCell";
@@ -27,6 +29,13 @@ function ListHeader() {
   );
 }
 
+/** An amount discount, which an agreed total sets, stays the same when later edits shrink the margin. */
+function DiscountWarning() {
+  const quote = useQuoteState((state) => state.quote);
+  if (quote?.discountType !== "amount" || !isQuoteComplete(quote)) return null;
+  return <BelowPricesBanner totals={calculateTotalsFromSubtotal(quote.subtotal, quote)} currency={quote.currency} />;
+}
+
 function ListFooter() {
   const isDraft = useIsDraft();
   return (
@@ -34,6 +43,7 @@ function ListFooter() {
       {isDraft && <AddLineButtons />}
       <View style={styles.footer}>
         <TotalsCard />
+        {isDraft && <DiscountWarning />}
         <DetailsCard />
       </View>
       <KeyboardSpacer />

@@ -71,7 +71,7 @@ export function useQuoteLifecycle(quoteId) {
       title: t("lifecycle.duplicateTitle"),
       async onSelect(selection) {
         const priceChoice = await choosePrices();
-        return priceChoice && duplicateForCustomer(app, quoteId, selection, priceChoice);
+        return priceChoice ? duplicateForCustomer(app, quoteId, selection, priceChoice) : false;
       },
     });
     if (duplicateId) await openNewDraft(duplicateId);
