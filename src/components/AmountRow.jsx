@@ -5,7 +5,7 @@ import { AmountText } from "./AmountText";
 import { Text } from "./Text";
 
 /**
- * A label, followed by `children`, and its formatted `amount`. The amount wraps if it needs over half of the row or,
+ * A label, followed by `children`, and its formatted `amount`. The amount wraps if it needs over 60 % of the row or,
  * with large text, if it does not fit beside the whole label.
  */
 export function AmountRow({ leading, label, amount, amountColor, isStrong, children, ...props }) {
@@ -35,7 +35,7 @@ export function AmountRow({ leading, label, amount, amountColor, isStrong, child
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-start", columnGap: spacing.md },
   label: { flexShrink: 1, flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  sharedLine: { flexGrow: 1, flexBasis: "45%" },
+  sharedLine: { flexGrow: 1, flexBasis: "40%" },
   labelParts: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 6 },
   labelText: { flexShrink: 1 },
   amount: { flexShrink: 1, marginLeft: "auto" },

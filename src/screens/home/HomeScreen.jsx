@@ -25,13 +25,13 @@ async function loadOverview(db, today) {
   const latestQuotes = await listQuotes(db, { limit: MAX_RECENT_QUOTES + expiredQuotes.length });
   const expiredIds = expiredQuotes.map((quote) => quote.id);
   const recentQuotes = latestQuotes.filter((quote) => !expiredIds.includes(quote.id)).slice(0, MAX_RECENT_QUOTES);
-  return { counts, expiredQuotes, recentQuotes };
+  return { counts, expiredQuotes, recentQuotes, isEmpty: latestQuotes.length === 0 };
 }
 
-function QuoteSections({ counts, expiredQuotes, recentQuotes }) {
+function QuoteSections({ counts, expiredQuotes, recentQuotes, isEmpty }) {
   const { t } = useFormat();
   const navigation = useNavigation();
-  if (expiredQuotes.length === 0 && recentQuotes.length === 0) return <NoQuotes />;
+  if (isEmpty) return <NoQuotes />;
 
   const showExpiredAction = {
     label: t("home.allExpired", { total: counts.expired }),
@@ -64,7 +64,7 @@ export function HomeScreen() {
   const overview = useDatabaseQuery(loadOverview, useToday());
   return (
     <Screen header={<HomeHeader />} footer={<NewQuoteBar />}>
-      <CountTiles counts={overview.data?.counts} />
+      {!overview.data?.isEmpty && <CountTiles counts={overview.data?.counts} />}
       <ShortcutTiles />
       <PriceReminder />
       <BackupReminder />
