@@ -9,11 +9,12 @@ import { readPreviewOptions } from "./previewOptions";
 import { showShareCard } from "./shareCard";
 
 // A phone draws neither scroll bars nor focus rings, and does not select text on a drag. Its multiline
-// fields grow with their text.
+// fields grow with their text, and Yoga lets a Text shrink below the width of its longest word.
 const PHONE_STYLES = `
   * { scrollbar-width: none; }
   input:focus, textarea:focus { outline: none; }
   textarea { field-sizing: content; }
+  [dir=auto] { min-width: 0; }
   #root { user-select: none; }
 `;
 

@@ -64,7 +64,7 @@ export const scenes = [
   ...editorScenes.map((scene) => ({ route: "CustomerEditor", ...scene })),
 
   { name: "card", route: getCustomerRoute("main") },
-  { name: "cardLongName", route: getCustomerRoute("longName") },
+  { name: "cardLongName", route: getCustomerRoute("longName"), hasLargeTextCheck: true },
   { name: "cardArchived", route: getCustomerRoute("archived") },
   {
     name: "cardEmpty",
@@ -73,6 +73,7 @@ export const scenes = [
     }),
     route: ({ customerId }) => ["Customer", { customerId }],
   },
+  { name: "cardError", route: getCustomerRoute("main"), faults: { readFault: "fail", readMatch: "quotes" } },
   { name: "cardMissing", route: () => ["Customer", { customerId: "deleted" }] },
   { name: "cardMenu", route: getCustomerRoute("main"), steps: ({ t, press }) => press(t("common.more")) },
   { name: "deleteRefused", route: getCustomerRoute("main"), steps: pressMenuItem("customer.delete") },
@@ -83,7 +84,7 @@ export const scenes = [
     steps: pressMenuItem("customer.delete"),
   },
 
-  { name: "job", route: getJobRoute("balcony"), height: 1300 },
+  { name: "job", route: getJobRoute("balcony"), height: 1300, hasLargeTextCheck: true },
   { name: "jobEmpty", route: getJobRoute("empty"), height: 1000 },
   { name: "jobError", route: getJobRoute("balcony"), faults: { readFault: "fail", readMatch: "FROM jobs" } },
   { name: "jobNew", route: getCustomerRoute("main"), steps: ({ t, press }) => press(t("job.new")) },
@@ -100,6 +101,7 @@ export const scenes = [
   { name: "pickerEmpty", data: "setup", steps: openCustomerPicker },
   {
     name: "pickerNew",
+    hasLargeTextCheck: true,
     prepare: addCustomerWithJob,
     async steps(controls) {
       const { t, fill } = controls;

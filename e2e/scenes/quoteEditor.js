@@ -41,6 +41,11 @@ const draftScenes = {
     await controls.fill(controls.t("quoteEditor.quantity"), "4");
     await controls.press(controls.t("common.close"));
   },
+  async newLine({ press, page, t, waitUntilIdle }) {
+    await press(t("quoteEditor.addItem"));
+    await page.getByRole("dialog").getByRole("button", { name: /8 mm/ }).first().click();
+    await waitUntilIdle();
+  },
   section: (controls) => chooseMenuItem(controls, "quoteEditor.addSection"),
   pricing: ({ press, t }) => press(t("quoteEditor.margin")),
   terms: ({ press, t }) => press(t("quoteEditor.termsAndDeposit")),
@@ -56,7 +61,7 @@ const draftScenes = {
 
 export const scenes = [
   { name: "draft", route: openQuote("draft") },
-  { name: "draftWhole", route: openQuote("draft"), height: 1400 },
+  { name: "draftWhole", route: openQuote("draft"), height: 1400, hasLargeTextCheck: true },
   ...Object.entries(draftScenes).map(([name, steps]) => ({ name, route: openQuote("draft"), steps })),
   {
     name: "empty",
@@ -78,6 +83,7 @@ export const scenes = [
     },
     route: openPreparedQuote,
     height: 1100,
+    hasLargeTextCheck: true,
   },
   {
     name: "measurementChanged",
@@ -88,10 +94,17 @@ export const scenes = [
     },
     route: openQuote("draft"),
   },
+  {
+    name: "revisionDraft",
+    prepare: async ({ app, ids, load }) => ({
+      quoteId: await load("db/quoteLifecycle").createRevision(app.db, ids.quotes.sent),
+    }),
+    route: openPreparedQuote,
+  },
   { name: "unpriced", route: openQuote("unpriced"), steps: ({ press, t }) => press(t("quoteEditor.preview")) },
-  { name: "sent", route: openQuote("sent"), height: 1600 },
+  { name: "sent", route: openQuote("sent"), height: 1600, hasLargeTextCheck: true },
   { name: "sentMenu", route: openQuote("sent"), steps: ({ press, t }) => press(t("common.more")) },
-  ...["expired", "approved", "lost", "superseded"].map((name) => ({ name, route: openQuote(name) })),
+  ...["revised", "expired", "approved", "lost", "superseded"].map((name) => ({ name, route: openQuote(name) })),
   { name: "loading", route: openQuote("draft"), faults: { readFault: "stall" } },
   { name: "error", route: openQuote("draft"), faults: { readFault: "fail", readMatch: "FROM quoteLines" } },
   { name: "deleted", route: () => ["QuoteEditor", { quoteId: "deleted" }] },

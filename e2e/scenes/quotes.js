@@ -45,7 +45,7 @@ async function raiseListPrices({ app: { db }, ids, load }) {
   }
 }
 
-const QUOTE_READS = "FROM quotes";
+const QUOTE_READS = "quotes";
 const getComparisonRoute = (ids) => ["RevisionComparison", { quoteId: ids.revisionId }];
 
 /** Describes a scene that chooses the item with the translation key `key` from the menu of a sample quote. */
@@ -65,14 +65,15 @@ export const scenes = [
   { name: "homeEmpty", data: "setup" },
   { name: "homeLoading", faults: { readFault: "stall", readMatch: QUOTE_READS } },
   { name: "homeError", faults: { readFault: "fail", readMatch: QUOTE_READS } },
-  { name: "homeManyExpired", prepare: addLargeExpiredQuotes, height: 1500 },
+  { name: "homeManyExpired", prepare: addLargeExpiredQuotes, height: 1500, hasLargeTextCheck: true },
   {
     name: "followUpWithoutWhatsApp",
     options: { whatsApp: "missing" },
     steps: ({ press, t }) => press(t("followUp.action")),
   },
   { name: "newQuote", steps: ({ press, t }) => press(t("quotes.new")) },
-  { name: "list", route: "Quotes" },
+  { name: "list", route: "Quotes", hasLargeTextCheck: true },
+  { name: "listLoading", route: "Quotes", faults: { readFault: "stall", readMatch: QUOTE_READS } },
   { name: "listFiltered", route: () => ["Quotes", { status: "expired" }] },
   { name: "listEmpty", data: "setup", route: "Quotes" },
   { name: "listEmptyFilter", data: "setup", route: () => ["Quotes", { status: "sent" }] },
@@ -84,14 +85,30 @@ export const scenes = [
   { name: "listError", route: "Quotes", faults: { readFault: "fail", readMatch: QUOTE_READS } },
   { name: "results", route: "Results", height: 1400 },
   { name: "resultsYear", route: "Results", steps: ({ press, t }) => press(t("results.lastMonths", { total: 12 })) },
-  { name: "resultsCurrencies", prepare: addEuroQuote, route: "Results", steps: ({ press }) => press("EUR") },
+  {
+    name: "resultsCurrencies",
+    prepare: addEuroQuote,
+    route: "Results",
+    steps: ({ press }) => press("EUR"),
+    hasLargeTextCheck: true,
+  },
   { name: "resultsEmpty", data: "setup", route: "Results" },
-  { name: "comparison", prepare: addThirdRevision, route: getComparisonRoute, height: 1100 },
+  { name: "resultsError", route: "Results", faults: { readFault: "fail", readMatch: QUOTE_READS } },
+  { name: "comparison", prepare: addThirdRevision, route: getComparisonRoute, height: 1100, hasLargeTextCheck: true },
   { name: "comparisonUnchanged", prepare: addUnchangedRevision, route: getComparisonRoute },
+  {
+    name: "comparisonError",
+    route: (ids) => ["RevisionComparison", { quoteId: ids.quotes.revised }],
+    faults: { readFault: "fail", readMatch: "FROM quoteLines" },
+  },
   createMenuScene("markApproved", "sent", "lifecycle.approve"),
   createMenuScene("markLost", "sent", "lifecycle.markLost"),
   createMenuScene("deleteDraft", "draft", "lifecycle.delete"),
   createMenuScene("duplicate", "sent", "quoteEditor.duplicate"),
   createMenuScene("revisions", "revised", "revisions.title"),
-  { ...createMenuScene("listPrices", "sent", "quoteEditor.newRevision"), prepare: raiseListPrices },
+  {
+    ...createMenuScene("listPrices", "sent", "quoteEditor.newRevision"),
+    prepare: raiseListPrices,
+    hasLargeTextCheck: true,
+  },
 ];

@@ -13,6 +13,7 @@ const setupScenes = [
   {
     name: "setupFilled",
     height: 1750,
+    hasLargeTextCheck: true,
     async steps(controls) {
       const { t, press, fill, evaluate } = controls;
       await chooseTradeAndCurrency(controls);
@@ -43,7 +44,7 @@ const setupScenes = [
 
 export const scenes = [
   ...setupScenes.map((scene) => ({ data: "empty", ...scene })),
-  { name: "overview", route: "Settings", height: 1000 },
+  { name: "overview", route: "Settings", height: 1000, hasLargeTextCheck: true },
   { name: "notificationsDenied", data: "setup", route: "Settings", options: { notifications: "denied" } },
   { name: "trades", route: "Settings", steps: ({ t, press }) => press(t("settings.trade")) },
   { name: "languages", route: "Settings", steps: ({ t, press }) => press(t("settings.language")) },
@@ -58,6 +59,7 @@ export const scenes = [
   },
   {
     name: "currencyChange",
+    hasLargeTextCheck: true,
     route: "Settings",
     async steps({ t, press, page }) {
       await press(t("settings.currency"));
