@@ -12,7 +12,7 @@ const DEFAULT_ICONS = {
   success: "checkmark-circle-outline",
 };
 
-/** A pill that is lower than its touch target. */
+/** A button whose visible height is less than its touch target. */
 function BannerAction({ label, tone, onPress }) {
   const styles = useStyles();
   return (

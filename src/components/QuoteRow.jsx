@@ -11,7 +11,7 @@ import { QuoteStatusChip } from "./QuoteStatusChip";
 import { Row } from "./Row";
 import { Text } from "./Text";
 
-// A longer total moves below the title, which it would otherwise squeeze.
+// A longer total moves below the title, which would otherwise get too little width.
 const MAX_INLINE_TOTAL_LENGTH = 13;
 const SEPARATOR = "·";
 

@@ -42,7 +42,7 @@ export async function setCustomerArchived(db, id, archived) {
 }
 
 /**
- * Returns the id of the customer that new work is for. An archived one is restored, or no list would lead to that work.
+ * Returns the id of the selected or newly created customer. An archived one is restored, since lists omit its jobs.
  *
  * @param {{ customerId: string } | { newCustomer: { name: string, phone?: string } }} selection
  */

@@ -67,7 +67,7 @@ export async function moveImplicitJob(db, id, { quoteId, customerId }) {
   return changes > 0;
 }
 
-/** Deletes an implicit job that has no quote, measurement or photo, and so would only clutter its customer's card. */
+/** Deletes an implicit job that has no quote, measurement or photo. */
 export async function deleteEmptyImplicitJob(db, id) {
   const { quoteCount, measurementCount, photoCount } = await countJobRecords(db, id);
   if (quoteCount + measurementCount + photoCount > 0) return;

@@ -52,6 +52,12 @@ export function setItemPrice(db, id, unitPrice, currency) {
   return updatePriceItem(db, id, { unitPrice, currency });
 }
 
+/** Counts the items, active or not, whose price a change away from `currency` would affect. */
+export async function countPricesInCurrency(db, currency) {
+  const row = await db.getFirst("SELECT COUNT(*) AS priceCount FROM priceItems WHERE currency = ?", [currency]);
+  return row.priceCount;
+}
+
 /** Relabels the prices in currency `from` as `to`, or clears them so that the user enters them again. */
 export async function changePriceCurrency(db, { from, to, shouldKeepNumbers }) {
   if (shouldKeepNumbers) {

@@ -4,8 +4,9 @@ import { createMeasurement, listJobMeasurements } from "../../src/db/measurement
 import { listQuoteLines } from "../../src/db/quoteLines";
 import { findOrCreateJobDraft } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
+import { createTestJob } from "../support/jobFixtures";
 import { typeFields, typeOnKeypad } from "../support/keypad";
-import { createTestJob, FRONT } from "../support/measurementFixtures";
+import { FRONT } from "../support/measurementFixtures";
 import { createTestItem } from "../support/priceItems";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { createAppWithJob } from "../support/photos";
+import { createAppWithJob } from "../support/jobFixtures";
 import { openRoute, renderApp } from "../support/renderApp";
 
 jest.mock("@shopify/react-native-skia", () => {

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { createMeasurement } from "../../src/db/measurements";
 import { createTestApp } from "../support/createTestApp";
+import { createTestJob } from "../support/jobFixtures";
 import { typeFields } from "../support/keypad";
-import { createTestJob } from "../support/measurementFixtures";
 import { openRoute, renderApp } from "../support/renderApp";
 import { fillIn, tap } from "../support/user";
 

@@ -1,6 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
+import { createAppWithJob } from "../support/jobFixtures";
 import { getPhoneLayout, setWindowSize } from "../support/phoneLayout";
-import { createAppWithJob, createTestPhoto } from "../support/photos";
+import { createTestPhoto } from "../support/photos";
 import { openDraft } from "../support/quoteEditor";
 import { FITTING_LINE } from "../support/quoteFixtures";
 import { openRoute, renderApp } from "../support/renderApp";

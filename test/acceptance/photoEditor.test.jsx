@@ -4,6 +4,7 @@ import { Profiler } from "react";
 import { createMeasurement } from "../../src/db/measurements";
 import { listPhotoAnnotations } from "../../src/db/photoAnnotations";
 import { listJobPhotos } from "../../src/db/photos";
+import { createAppWithJob } from "../support/jobFixtures";
 import { FRONT } from "../support/measurementFixtures";
 import {
   addLabel,
@@ -15,7 +16,7 @@ import {
   pinchPhoto,
   tapPhoto,
 } from "../support/photoEditor";
-import { createAppWithJob, createTestPhoto, decodeImage } from "../support/photos";
+import { createTestPhoto, decodeImage } from "../support/photos";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
 import { fillIn, tap } from "../support/user";

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { addQuoteSample } from "../../dev/sampleData/addQuoteSample";
 import { QUOTE_SAMPLES } from "../../dev/sampleData/quoteSamples";
 import { createTestApp } from "../support/createTestApp";
-import { createAppWithJob } from "../support/photos";
+import { createAppWithJob } from "../support/jobFixtures";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
 import { tap } from "../support/user";
 

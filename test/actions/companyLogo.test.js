@@ -3,6 +3,7 @@ import { getLogoSourcePath, pickLogo, saveSettingsWithLogo } from "../../src/act
 import { markQuoteSent } from "../../src/db/quoteLifecycle";
 import { getSettings } from "../../src/db/settings";
 import { createTestApp } from "../support/createTestApp";
+import { listMediaFiles } from "../support/mediaFiles";
 import { createDraftFixture, EMPTY_SNAPSHOT } from "../support/quoteFixtures";
 import { fillStorage } from "../support/storageFull";
 
@@ -12,8 +13,7 @@ beforeEach(async () => {
   app = await createTestApp();
 });
 
-const listMediaPaths = async () =>
-  (await app.services.files.listDirectory("storage/data/media")).map((name) => `media/${name}`);
+const listMediaPaths = async () => (await listMediaFiles(app)).map((name) => `media/${name}`);
 
 async function saveNewLogo() {
   app.services.images.queueImage({ width: 40, height: 40 });

@@ -2,6 +2,7 @@ import { deleteCustomer, findCustomerByPhone } from "../../src/actions/customers
 import { countCustomerRecords, createCustomer, getCustomer } from "../../src/db/customers";
 import { createTestApp } from "../support/createTestApp";
 import { createMeasuredJob } from "../support/jobFixtures";
+import { listMediaFiles } from "../support/mediaFiles";
 import { createDraftFixture } from "../support/quoteFixtures";
 import { fillStorage } from "../support/storageFull";
 
@@ -12,8 +13,6 @@ beforeEach(async () => {
   app = await createTestApp();
   customerId = await createCustomer(app.db, { name: "Ayşe Işık", phone: "0555 000 00 00" });
 });
-
-const listMediaFiles = () => app.services.files.listDirectory("storage/data/media");
 
 describe("findCustomerByPhone", () => {
   test.each(["05550000000", "+90 (555) 000-00-00", "555 000 0000"])(
@@ -47,7 +46,7 @@ describe("deleteCustomer", () => {
       "SELECT id FROM customers UNION SELECT id FROM jobs UNION SELECT id FROM measurements UNION SELECT id FROM photos",
     );
     expect(remainingRows).toEqual([]);
-    expect(await listMediaFiles()).toEqual([]);
+    expect(await listMediaFiles(app)).toEqual([]);
   });
 
   test("leaves another customer's records and files", async () => {
@@ -60,7 +59,7 @@ describe("deleteCustomer", () => {
       measurementCount: 2,
       photoCount: 1,
     });
-    expect(await listMediaFiles()).toHaveLength(2);
+    expect(await listMediaFiles(app)).toHaveLength(2);
   });
 
   test("refuses a customer who has a quote", async () => {
@@ -72,6 +71,6 @@ describe("deleteCustomer", () => {
   test("keeps the files when the transaction fails", async () => {
     await fillStorage(app.db);
     await expect(deleteCustomer(app, customerId)).rejects.toThrow("disk is full");
-    expect(await listMediaFiles()).toHaveLength(2);
+    expect(await listMediaFiles(app)).toHaveLength(2);
   });
 });

@@ -4,6 +4,7 @@ import { getJob } from "../../src/db/jobs";
 import { createDraft } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
 import { createMeasuredJob } from "../support/jobFixtures";
+import { listMediaFiles } from "../support/mediaFiles";
 
 let app;
 
@@ -43,7 +44,7 @@ describe("deleteJob", () => {
       measurementCount: 0,
       photoCount: 0,
     });
-    expect(await app.services.files.listDirectory("storage/data/media")).toEqual([]);
+    expect(await listMediaFiles(app)).toEqual([]);
   });
 
   test("refuses a job that has a quote", async () => {

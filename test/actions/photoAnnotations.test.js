@@ -2,8 +2,9 @@ import { unlinkAnnotations } from "../../src/actions/photoAnnotations";
 import { getAnnotatedPhoto } from "../../src/db/annotatedPhotos";
 import { createMeasurement, deleteMeasurementRow, getMeasurement, updateMeasurement } from "../../src/db/measurements";
 import { getAnnotationText } from "../../src/i18n/annotationText";
+import { createAppWithJob } from "../support/jobFixtures";
 import { FRONT } from "../support/measurementFixtures";
-import { createAppWithJob, createTestPhoto } from "../support/photos";
+import { createTestPhoto } from "../support/photos";
 
 let app;
 let photoId;

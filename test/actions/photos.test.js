@@ -4,7 +4,8 @@ import { getPhoto, listJobPhotos } from "../../src/db/photos";
 import { getSettings, updateSettings } from "../../src/db/settings";
 import { isStorageFullError } from "../../src/domain/appError";
 import { DATA_DIRECTORY, getStoragePath } from "../../src/domain/storagePaths";
-import { createAppWithJob, createTestPhoto, decodeImage } from "../support/photos";
+import { createAppWithJob } from "../support/jobFixtures";
+import { createTestPhoto, decodeImage } from "../support/photos";
 import { fillStorage } from "../support/storageFull";
 
 let app;

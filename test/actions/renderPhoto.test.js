@@ -4,7 +4,8 @@ import { getAnnotatedPhoto } from "../../src/db/annotatedPhotos";
 import { getPhoto } from "../../src/db/photos";
 import { getStoragePath } from "../../src/domain/storagePaths";
 import { createTestApp } from "../support/createTestApp";
-import { createAppWithJob, createTestPhoto, decodeImage } from "../support/photos";
+import { createAppWithJob } from "../support/jobFixtures";
+import { createTestPhoto, decodeImage } from "../support/photos";
 import { createTemporaryDirectory } from "../support/services/temporaryDirectories";
 
 const GREY = [128, 128, 128];

@@ -12,11 +12,11 @@ import { updatePriceItem } from "../../src/db/priceItems";
 import { getQuote, updateDraft } from "../../src/db/quotes";
 import { updateSettings } from "../../src/db/settings";
 import { createIllustratedQuote, replaceLogo } from "../support/illustratedQuote";
+import { listMediaFiles } from "../support/mediaFiles";
 import { fillStorage } from "../support/storageFull";
 
 // A failed comparison of the HTML itself would print megabytes of base64.
 const hashHtml = ({ html }) => createHash("sha256").update(html).digest("hex");
-const listMediaFiles = (app) => app.services.files.listDirectory("storage/data/media");
 
 async function changeRelatedRecords({ app, customerId, jobId, measurementId, priceItemId, photoIds }) {
   const { db, services } = app;

@@ -1,6 +1,7 @@
 import { getAnnotatedPhoto, listAnnotatedPhotos } from "../../src/db/annotatedPhotos";
 import { createMeasurement } from "../../src/db/measurements";
-import { createAppWithJob, createTestPhoto } from "../support/photos";
+import { createAppWithJob } from "../support/jobFixtures";
+import { createTestPhoto } from "../support/photos";
 import { explainQueries } from "../support/queryPlans";
 
 let app;

@@ -1,7 +1,8 @@
 import { createJob } from "../../src/db/jobs";
 import { createRevision, markQuoteSent } from "../../src/db/quoteLifecycle";
 import { listQuotePhotos, setQuotePhotos } from "../../src/db/quotePhotos";
-import { createAppWithJob, createTestPhoto } from "../support/photos";
+import { createAppWithJob } from "../support/jobFixtures";
+import { createTestPhoto } from "../support/photos";
 import { createDraftFixture, EMPTY_SNAPSHOT } from "../support/quoteFixtures";
 
 let app;

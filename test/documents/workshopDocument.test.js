@@ -7,7 +7,8 @@ import { addQuoteLines } from "../../src/db/quoteLines";
 import { createDraft } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
 import { getDocumentText } from "../support/documentText";
-import { createAppWithJob, createTestPhoto } from "../support/photos";
+import { createAppWithJob } from "../support/jobFixtures";
+import { createTestPhoto } from "../support/photos";
 import { GLASS_LINE } from "../support/quoteFixtures";
 
 async function createSampleJob() {

@@ -1,17 +1,6 @@
 import { addPhotoFromSource } from "../../src/actions/photos";
-import { createCustomer } from "../../src/db/customers";
-import { createJob } from "../../src/db/jobs";
 import { replacePhotoAnnotations } from "../../src/db/photoAnnotations";
 import { createAnnotation } from "../../src/domain/photoAnnotations";
-import { createTestApp } from "./createTestApp";
-
-/** Returns `{ app, customerId, jobId }` for the job "Balcony" of the customer "Park Apartments". */
-export async function createAppWithJob(options) {
-  const app = await createTestApp(options);
-  const customerId = await createCustomer(app.db, { name: "Park Apartments" });
-  const jobId = await createJob(app.db, { customerId, title: "Balcony" });
-  return { app, customerId, jobId };
-}
 
 /**
  * Imports `image` (see images.queueImage) into the job and returns the photo's id. Each of `annotations` has a

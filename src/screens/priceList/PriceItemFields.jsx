@@ -6,14 +6,10 @@ import { FormField } from "../../components/fields/FormField";
 import { SelectField } from "../../components/fields/SelectField";
 import { SegmentedControl } from "../../components/SegmentedControl";
 import { ITEM_KINDS } from "../../domain/priceItem";
-import { UNITS } from "../../domain/units";
+import { getUnitOptions } from "../../i18n/unitOptions";
 import { useFormat } from "../../state/appContext";
 
 const PERCENT_SIGN = "%";
-
-export function getUnitOptions({ formatUnit }) {
-  return UNITS.map((unit) => ({ value: unit, label: formatUnit(unit) }));
-}
 
 /** The fields of a usePriceItemForm form for `item`. */
 export function PriceItemFields({ form, item, currency, onSubmit }) {

@@ -83,7 +83,7 @@ export function PriceListScreen({ navigation }) {
   const counts = countQuery.data;
   if (!counts) return <PendingScreen title={t("priceList.title")} query={countQuery} />;
   const hasItems = counts.active + counts.inactive > 0;
-  // Most users leave some trade items unpriced permanently, so the full list asks only until the first price is entered.
+  // Most users leave some trade items unpriced permanently, so the notice shows only until one has a price.
   const isListUnpriced = filter === "unpriced" || (filter === "active" && counts.unpriced === counts.active);
   const hasUnpricedNotice = counts.unpriced > 0 && isListUnpriced && searchText === "";
   const notices = (!isSeeded || hasUnpricedNotice) && (

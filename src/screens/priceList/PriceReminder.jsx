@@ -6,7 +6,7 @@ import { hasPricedItems } from "../../db/priceItemLists";
 import { useFormat, useSettings } from "../../state/appContext";
 import { useDatabaseQuery } from "../../state/useDatabaseQuery";
 
-/** Leads from Home to the price list until the first price is entered, since a trade's items come without prices. */
+/** Links from Home to the price list until the first price is entered, since a trade's items come without prices. */
 export function PriceReminder() {
   const { t } = useFormat();
   const navigation = useNavigation();

@@ -15,7 +15,7 @@ export function LineActions({ store, line, onRemoved }) {
   const confirmDeletion = useConfirmDeletion();
   const index = useStore(store, (state) => state.lineIds.indexOf(line.id));
   const lineCount = useStore(store, (state) => state.lineIds.length);
-  // Not useAction: repeated taps are how a line moves far, and its double tap guard would drop them.
+  // Not useAction: each of several quick taps must move the line, and its double tap guard would ignore them.
   const moveLine = (offset) => store.moveLine(line.id, offset).catch((error) => showErrorToast(error, t));
   const removeLabel = isSection(line) ? t("quoteEditor.removeSection") : t("quoteEditor.removeLine");
 

@@ -12,9 +12,9 @@ import { createTypedSource } from "../../domain/measurementLines";
 import { calculateLineTotal } from "../../domain/quoteTotals";
 import { createLineSchema } from "../../forms/quoteSchemas";
 import { useValidatedForm } from "../../forms/useValidatedForm";
+import { getUnitOptions } from "../../i18n/unitOptions";
 import { useApp, useFormat, useSettings } from "../../state/appContext";
 import { useAction } from "../../state/useAction";
-import { getUnitOptions } from "../priceList/PriceItemFields";
 import { LineActions } from "./LineActions";
 import { TotalSummary } from "./TotalSummary";
 

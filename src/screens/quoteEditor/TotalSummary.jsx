@@ -31,6 +31,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.sm,
   },
-  // With flexShrink too, Yoga would squeeze a long figure beside the label and break it between its digits.
+  // With flexShrink too, Yoga would shrink a long figure beside the label and break it between its digits.
   figure: { flexGrow: 1, textAlign: "right" },
 });

@@ -5,7 +5,7 @@ import { useAction } from "../../state/useAction";
 import { useQuoteStore, useScrollToLine } from "./quoteContext";
 import { useSaveTypedPrices } from "./useTypedPrices";
 
-/** Like useAction, but first saves pending edits and refuses an incomplete quote, scrolling to its first unpriced line. */
+/** Like useAction, but first saves pending edits and refuses an incomplete quote, scrolling to the missing price. */
 export function useCompleteQuoteAction(action) {
   const { db } = useApp();
   const store = useQuoteStore();

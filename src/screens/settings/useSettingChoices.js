@@ -1,7 +1,7 @@
 import { changeCurrency, changeTrade } from "../../actions/settings";
 import { AlertModal } from "../../components/modals/AlertModal";
 import { useShowModal } from "../../components/modals/ModalProvider";
-import { countPricesInCurrency } from "../../db/priceCurrency";
+import { countPricesInCurrency } from "../../db/priceItems";
 import { updateSettings } from "../../db/settings";
 import { useApp } from "../../state/appContext";
 import { showToast } from "../../state/toasts";

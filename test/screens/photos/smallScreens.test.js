@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
+import { createAppWithJob } from "../../support/jobFixtures";
 import { layOutPhoto } from "../../support/photoEditor";
-import { createAppWithJob, createTestPhoto } from "../../support/photos";
+import { createTestPhoto } from "../../support/photos";
 import { openRoute, renderApp } from "../../support/renderApp";
 import { tap } from "../../support/user";
 

@@ -6,9 +6,9 @@ import { Icon } from "../../../components/Icon";
 import { Row } from "../../../components/Row";
 import { Section } from "../../../components/Section";
 import { padAmbiguousDecimal } from "../../../domain/priceSheet";
+import { getUnitOptions } from "../../../i18n/unitOptions";
 import { useFormat } from "../../../state/appContext";
 import { spacing } from "../../../theme/tokens";
-import { getUnitOptions } from "../PriceItemFields";
 
 // A wrong unit column raises a question for every row.
 const MAX_OPEN_QUESTIONS = 10;
