@@ -5,7 +5,7 @@ import { createMeasuredJob } from "../support/jobFixtures";
 import { createDraftFixture } from "../support/quoteFixtures";
 import { getCurrentRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { doubleTap, fillIn, tap } from "../support/user";
+import { chooseMenuItem, doubleTap, fillIn, tap } from "../support/user";
 
 const NAME = "Ayşe Işık";
 
@@ -22,11 +22,6 @@ async function openCustomer(options) {
   const app = await openCustomers(options);
   await tap(NAME);
   return app;
-}
-
-async function tapMenuItem(label) {
-  await tap("More actions");
-  await tap(label);
 }
 
 describe("the list", () => {
@@ -168,7 +163,7 @@ describe("deleting and archiving", () => {
     const { db, customerId } = await openCustomer({
       arrange: (app, id) => createDraftFixture(app, { customerId: id }),
     });
-    await tapMenuItem("Delete customer");
+    await chooseMenuItem("Delete customer");
     expect(screen.getByText("This customer cannot be deleted")).toBeOnTheScreen();
     await tap("Archive instead");
     expect(await getCustomer(db, customerId)).toMatchObject({ name: NAME, archived: true });
@@ -176,7 +171,7 @@ describe("deleting and archiving", () => {
 
   test("the confirmation lists the records that are deleted with the customer", async () => {
     await openCustomer({ arrange: createMeasuredJob });
-    await tapMenuItem("Delete customer");
+    await chooseMenuItem("Delete customer");
     expect(
       screen.getByText("This also deletes 1 job, 2 measurements and 1 photo, and cannot be undone."),
     ).toBeOnTheScreen();
@@ -184,7 +179,7 @@ describe("deleting and archiving", () => {
 
   test("a confirmed deletion returns to the list without the customer", async () => {
     await openCustomer({ arrange: createMeasuredJob });
-    await tapMenuItem("Delete customer");
+    await chooseMenuItem("Delete customer");
     await tap("Delete customer");
     expect(getCurrentRoute().name).toBe("Customers");
     expect(await screen.findByText("No customers yet")).toBeOnTheScreen();
@@ -192,14 +187,14 @@ describe("deleting and archiving", () => {
 
   test("a cancelled deletion keeps the customer", async () => {
     const { db, customerId } = await openCustomer();
-    await tapMenuItem("Delete customer");
+    await chooseMenuItem("Delete customer");
     await tap("Cancel");
     expect(await getCustomer(db, customerId)).not.toBeNull();
   });
 
   test("an archived customer leaves the list", async () => {
     await openCustomer();
-    await tapMenuItem("Archive customer");
+    await chooseMenuItem("Archive customer");
     await tap("Back");
     expect(screen.queryByText(NAME)).toBeNull();
   });

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 import { getQuote } from "../../src/db/quotes";
 import { getDocumentText } from "../support/documentText";
-import { SAMPLE_PRICING, chooseMenuItem, openDraft } from "../support/quoteEditor";
+import { SAMPLE_PRICING, openDraft } from "../support/quoteEditor";
 import { FITTING_LINE, GLASS_LINE } from "../support/quoteFixtures";
-import { tap } from "../support/user";
+import { chooseMenuItem, tap } from "../support/user";
 
 const LINES = [{ kind: "section", description: "Balcony" }, GLASS_LINE, FITTING_LINE];
 

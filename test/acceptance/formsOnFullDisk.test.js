@@ -1,9 +1,9 @@
 // The forms that are opened from inside another editor. Each screen's own test file covers its main form.
 import { screen } from "@testing-library/react-native";
-import { chooseMenuItem, openDraft } from "../support/quoteEditor";
+import { openDraft } from "../support/quoteEditor";
 import { openRoute } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { fillIn, tap } from "../support/user";
+import { chooseMenuItem, fillIn, tap } from "../support/user";
 
 async function openTemplateForm() {
   await openRoute("MeasurementEditor");

@@ -5,7 +5,7 @@ import { createTestApp } from "../support/createTestApp";
 import { createMeasuredJob } from "../support/jobFixtures";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { doubleTap, fillIn, tap } from "../support/user";
+import { chooseMenuItem, doubleTap, fillIn, tap } from "../support/user";
 
 async function openCustomer(arrange) {
   const app = await createTestApp();
@@ -64,8 +64,7 @@ describe("a new job", () => {
 describe("the job screen", () => {
   test("shows an edited title", async () => {
     await openJob();
-    await tap("More actions");
-    await tap("Edit job");
+    await chooseMenuItem("Edit job");
     await fillIn("Job title", "Back balcony");
     await tap("Save");
     expect(screen.getByRole("heading", { name: "Back balcony" })).toBeOnTheScreen();
@@ -95,27 +94,22 @@ describe("the job screen", () => {
 });
 
 describe("deleting a job", () => {
-  async function requestDeletion() {
-    await tap("More actions");
-    await tap("Delete job");
-  }
-
   test("lists the records that are deleted with it", async () => {
     await openJob();
-    await requestDeletion();
+    await chooseMenuItem("Delete job");
     expect(screen.getByText("This also deletes 2 measurements and 1 photo, and cannot be undone.")).toBeOnTheScreen();
   });
 
   test("returns to the customer's card without it", async () => {
     await openJob();
-    await requestDeletion();
+    await chooseMenuItem("Delete job");
     await tap("Delete job");
     expect(await screen.findByText(/^No jobs yet/)).toBeOnTheScreen();
   });
 
   test("is refused while it has a quote", async () => {
     await openJob(({ db }, ids) => createDraft(db, ids));
-    await requestDeletion();
+    await chooseMenuItem("Delete job");
     expect(screen.getByText("This job cannot be deleted")).toBeOnTheScreen();
   });
 });

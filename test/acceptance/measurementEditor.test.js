@@ -7,7 +7,7 @@ import { typeFields, typeOnKeypad } from "../support/keypad";
 import { FRONT } from "../support/measurementFixtures";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { doubleTap, fillIn, tap } from "../support/user";
+import { chooseMenuItem, doubleTap, fillIn, tap } from "../support/user";
 
 let app;
 
@@ -162,8 +162,7 @@ describe("a stored measurement", () => {
 
   test("Duplicate continues on the copy", async () => {
     await openStoredMeasurement();
-    await tap("More actions");
-    await tap("Duplicate");
+    await chooseMenuItem("Duplicate");
     await typeOnKeypad("100");
     await tap("Save");
     expect(await listStoredMeasurements()).toMatchObject([
@@ -174,8 +173,7 @@ describe("a stored measurement", () => {
 
   test("Delete asks, then removes it", async () => {
     const id = await openStoredMeasurement();
-    await tap("More actions");
-    await tap("Delete");
+    await chooseMenuItem("Delete");
     expect(screen.getByText("Delete “Front”?")).toBeOnTheScreen();
     await tap("Delete");
     expect(await getMeasurement(app.db, id)).toBeNull();

@@ -6,10 +6,10 @@ import { getQuote } from "../../src/db/quotes";
 import { navigationRef } from "../../src/navigation/navigationRef";
 import { createTestApp } from "../support/createTestApp";
 import { createTestItem } from "../support/priceItems";
-import { chooseMenuItem, openDraft, openQuote } from "../support/quoteEditor";
+import { openDraft, openQuote } from "../support/quoteEditor";
 import { createDraftFixture, createSentFixture } from "../support/quoteFixtures";
 import { openRoute, renderApp } from "../support/renderApp";
-import { tap, waitUntilIdle } from "../support/user";
+import { chooseMenuItem, tap, waitUntilIdle } from "../support/user";
 
 const listRouteNames = () => navigationRef.getRootState().routes.map((route) => route.name);
 

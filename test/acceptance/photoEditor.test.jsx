@@ -19,7 +19,7 @@ import {
 import { createTestPhoto, decodeImage } from "../support/photos";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { fillIn, tap } from "../support/user";
+import { chooseMenuItem, fillIn, tap } from "../support/user";
 
 const DOOR_LABEL = { x: 0.5, y: 0.5, text: "Door" };
 const WIDTH_LINE = { x: 0.1, y: 0.25, endX: 0.9, endY: 0.25, lengthCm: "360" };
@@ -191,8 +191,7 @@ describe("dragging", () => {
 describe("without gestures", () => {
   test("the menu adds a line across the middle", async () => {
     await openEditor();
-    await tap("More actions");
-    await tap("Add a dimension line");
+    await chooseMenuItem("Add a dimension line");
     await fillIn("Length", "90");
     await tap("Add");
     expect(getAnnotationPosition("Dimension line: 90 cm")).toEqual([195, 260]);
@@ -255,8 +254,7 @@ describe("leaving", () => {
   test("deleting the photo asks once, even with unsaved changes", async () => {
     const { app, jobId } = await openEditor();
     await addLabel("Door", 100, 100);
-    await tap("More actions");
-    await tap("Delete photo");
+    await chooseMenuItem("Delete photo");
     await tap("Delete photo");
     expect(getCurrentRoute().name).toBe("Home");
     expect(await listJobPhotos(app.db, jobId)).toEqual([]);

@@ -4,7 +4,7 @@ import { createTestApp } from "../support/createTestApp";
 import { createTestItem, getPricesByName } from "../support/priceItems";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { doubleTap, fillIn, pressReturnKey, selectOption, tap } from "../support/user";
+import { chooseMenuItem, doubleTap, fillIn, pressReturnKey, selectOption, tap } from "../support/user";
 
 const GLASS = { name: "Glass panel", unitPrice: "1000", wastePct: "10" };
 const FITTING = { name: "Fitting", kind: "labour", unit: "hour", unitPrice: "350" };
@@ -194,8 +194,7 @@ describe("filling in prices", () => {
 describe("changing prices by a percentage", () => {
   async function selectGlass(pct) {
     const app = await openPriceList([GLASS, FITTING]);
-    await tap("More actions");
-    await tap("Change prices");
+    await chooseMenuItem("Change prices");
     await fillIn("Percentage", pct);
     await tap("Glass panel");
     return app;
@@ -250,7 +249,6 @@ describe("changing prices by a percentage", () => {
 
 test("the price list is exported through the share sheet", async () => {
   const { services } = await openPriceList([GLASS]);
-  await tap("More actions");
-  await tap("Export price list");
+  await chooseMenuItem("Export price list");
   expect(services.sharing.shares).toMatchObject([{ fileName: "price-list-2026-03-15.csv" }]);
 });

@@ -1,12 +1,13 @@
 import { screen } from "@testing-library/react-native";
-import { createPriceItem, setItemPrice } from "../../src/db/priceItems";
+import { setItemPrice } from "../../src/db/priceItems";
 import { createRevision, markQuoteSent } from "../../src/db/quoteLifecycle";
 import { addQuoteLines, deleteQuoteLine, listQuoteLines, updateQuoteLine } from "../../src/db/quoteLines";
 import { updateDraft } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
-import { chooseMenuItem, openQuote } from "../support/quoteEditor";
+import { createTestItem } from "../support/priceItems";
+import { openQuote } from "../support/quoteEditor";
 import { createSentFixture, EMPTY_SNAPSHOT, FITTING_LINE, GLASS_LINE } from "../support/quoteFixtures";
-import { doubleTap, fillIn, tap } from "../support/user";
+import { chooseMenuItem, doubleTap, fillIn, tap } from "../support/user";
 
 let app;
 let priceItemId;
@@ -15,8 +16,7 @@ let quoteId;
 // The quote's total is 12 000.00: glass 9 900 and fitting 2 100.
 beforeEach(async () => {
   app = await createTestApp();
-  const item = { name: "Glass panel", kind: "material", unit: "m2", unitPrice: "1000", currency: "TRY" };
-  priceItemId = await createPriceItem(app.db, item);
+  priceItemId = await createTestItem(app.db, { name: "Glass panel", unitPrice: "1000" });
   quoteId = await createSentFixture(app, { lines: [{ ...GLASS_LINE, priceItemId }, FITTING_LINE] });
 });
 

@@ -3,11 +3,11 @@ import { createPriceItem } from "../../src/db/priceItems";
 import { listQuoteLines } from "../../src/db/quoteLines";
 import { getQuote } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
-import { chooseMenuItem, openDraft, openQuote } from "../support/quoteEditor";
+import { openDraft, openQuote } from "../support/quoteEditor";
 import { createDraftFixture, createSentFixture, FITTING_LINE, GLASS_LINE } from "../support/quoteFixtures";
 import { getCurrentRoute } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { doubleTap, fillIn, pickDate, selectOption, tap, waitUntilIdle } from "../support/user";
+import { chooseMenuItem, doubleTap, fillIn, pickDate, selectOption, tap, waitUntilIdle } from "../support/user";
 
 const UNPRICED_LINE = { ...GLASS_LINE, unitPrice: null };
 

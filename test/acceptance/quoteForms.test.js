@@ -2,9 +2,9 @@ import { screen } from "@testing-library/react-native";
 import { listCustomerJobs } from "../../src/db/jobs";
 import { listQuoteLines } from "../../src/db/quoteLines";
 import { getQuote } from "../../src/db/quotes";
-import { chooseMenuItem, openDraft } from "../support/quoteEditor";
+import { openDraft } from "../support/quoteEditor";
 import { FITTING_LINE, GLASS_LINE } from "../support/quoteFixtures";
-import { doubleTap, fillIn, selectOption, tap } from "../support/user";
+import { chooseMenuItem, doubleTap, fillIn, selectOption, tap } from "../support/user";
 
 test("quick taps on Move down each move the line", async () => {
   const { db, quoteId } = await openDraft({ lines: [GLASS_LINE, FITTING_LINE, FITTING_LINE] });

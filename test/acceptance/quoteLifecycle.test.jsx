@@ -3,10 +3,10 @@ import { createRevision, listRevisions } from "../../src/db/quoteLifecycle";
 import { listQuoteLines } from "../../src/db/quoteLines";
 import { getQuote } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
-import { chooseMenuItem, openDraft, openQuote } from "../support/quoteEditor";
+import { openDraft, openQuote } from "../support/quoteEditor";
 import { createSentFixture } from "../support/quoteFixtures";
 import { fillStorage } from "../support/storageFull";
-import { doubleTap, fillIn, tap } from "../support/user";
+import { chooseMenuItem, doubleTap, fillIn, tap } from "../support/user";
 
 let app;
 let quoteId;

@@ -2,9 +2,9 @@ import { screen } from "@testing-library/react-native";
 import { getQuote } from "../../src/db/quotes";
 import { createTestApp } from "../support/createTestApp";
 import { getDocumentText } from "../support/documentText";
-import { SAMPLE_PRICING, chooseMenuItem, openDraft, openQuote } from "../support/quoteEditor";
+import { SAMPLE_PRICING, openDraft, openQuote } from "../support/quoteEditor";
 import { createSentFixture, FITTING_LINE, GLASS_LINE } from "../support/quoteFixtures";
-import { fillIn, tap } from "../support/user";
+import { chooseMenuItem, fillIn, tap } from "../support/user";
 
 const KITCHEN = { kind: "section", description: "Kitchen" };
 const BATHROOM = { kind: "section", description: "Bathroom" };

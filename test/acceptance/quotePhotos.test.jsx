@@ -11,7 +11,7 @@ import { openQuote } from "../support/quoteEditor";
 import { createDraftFixture } from "../support/quoteFixtures";
 import { openRoute, renderApp } from "../support/renderApp";
 import { fillStorage } from "../support/storageFull";
-import { tap } from "../support/user";
+import { chooseMenuItem, tap } from "../support/user";
 
 let app;
 let jobId;
@@ -60,8 +60,7 @@ test("a sent quote keeps an annotated photo that is later deleted", async () => 
   await openRoute("PhotoEditor", { photoId });
   await layOutPhoto();
 
-  await tap("More actions");
-  await tap("Delete photo");
+  await chooseMenuItem("Delete photo");
   await tap("Delete photo");
 
   expect(await getPhoto(app.db, photoId)).toBeNull();

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
-import { chooseMenuItem, openDraft } from "../support/quoteEditor";
+import { openDraft } from "../support/quoteEditor";
 import { openRoute, renderApp } from "../support/renderApp";
-import { tap, waitUntilIdle } from "../support/user";
+import { chooseMenuItem, tap, waitUntilIdle } from "../support/user";
 
 test.each([
   ["a sheet", "Agreed total", "Agreed total"],

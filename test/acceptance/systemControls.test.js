@@ -3,9 +3,9 @@ import { DeviceEventEmitter } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { testOnAndroid } from "../services/platformTests";
 import { createTestApp } from "../support/createTestApp";
-import { chooseMenuItem, openDraft } from "../support/quoteEditor";
+import { openDraft } from "../support/quoteEditor";
 import { getCurrentRoute, openRoute, renderApp } from "../support/renderApp";
-import { fillIn, tap, waitUntilIdle } from "../support/user";
+import { chooseMenuItem, fillIn, tap, waitUntilIdle } from "../support/user";
 
 async function pressBackButton() {
   await act(async () => DeviceEventEmitter.emit("hardwareBackPress"));

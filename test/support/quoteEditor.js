@@ -1,7 +1,6 @@
 import { createTestApp } from "./createTestApp";
 import { createDraftFixture } from "./quoteFixtures";
 import { openRoute, renderApp } from "./renderApp";
-import { tap } from "./user";
 
 /** With GLASS_LINE, these give the net 11,786.00 and the total 14,143.20. */
 export const SAMPLE_PRICING = { marginPct: "20", discountValue: "5", deliveryAmount: "500", vatPct: "20" };
@@ -17,9 +16,4 @@ export async function openQuote(app, quoteId) {
 export async function openDraft(options) {
   const app = await createTestApp();
   return openQuote(app, await createDraftFixture(app, options));
-}
-
-export async function chooseMenuItem(label) {
-  await tap("More actions");
-  await tap(label);
 }

@@ -54,6 +54,12 @@ export async function doubleTap(target) {
   await interact(() => fireEvent.press(element));
 }
 
+/** Chooses `label` from the menu in the screen's header. */
+export async function chooseMenuItem(label) {
+  await tap("More actions");
+  await tap(label);
+}
+
 /** Replaces the text of the field labelled `label`. */
 export async function fillIn(label, text) {
   const field = await screen.findByLabelText(label);

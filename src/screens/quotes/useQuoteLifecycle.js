@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { duplicateForCustomer } from "../../actions/duplicateForCustomer";
 import { useShowModal } from "../../components/modals/ModalProvider";
-import { useConfirm } from "../../components/modals/useConfirm";
+import { useConfirm, useConfirmDeletion } from "../../components/modals/useConfirm";
 import { closeQuote, createRevision, deleteDraft, listPriceDifferences, listRevisions } from "../../db/quoteLifecycle";
 import { requireQuote } from "../../db/quotes";
 import { formatQuoteNumber } from "../../domain/quoteNumber";
@@ -22,6 +22,7 @@ export function useQuoteLifecycle(quoteId) {
   const navigation = useNavigation();
   const showModal = useShowModal();
   const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
 
   /** `popTo` returns to that quote's editor if it is in the stack, and otherwise replaces this one. */
   function openQuote(id) {
@@ -79,9 +80,7 @@ export function useQuoteLifecycle(quoteId) {
 
   const [confirmAndDeleteDraft] = useAction(async () => {
     const draft = await requireQuote(db, quoteId);
-    const isConfirmed = await confirm({
-      icon: "trash-outline",
-      tone: "danger",
+    const isConfirmed = await confirmDeletion({
       title: t("lifecycle.deleteTitle", { number: formatQuoteNumber(draft) }),
       message: draft.revision > 1 ? t("lifecycle.deleteRevisionMessage") : t("lifecycle.deleteMessage"),
       confirmLabel: t("lifecycle.delete"),

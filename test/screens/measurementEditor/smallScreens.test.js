@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { typeFields } from "../../support/keypad";
 import { openRoute, renderApp } from "../../support/renderApp";
-import { tap } from "../../support/user";
+import { chooseMenuItem, tap } from "../../support/user";
 
 async function openEditor(size) {
   Dimensions.set({ window: { scale: 2, ...size } });
@@ -12,8 +12,7 @@ async function openEditor(size) {
 
 test("a short screen offers the options in the menu", async () => {
   await openEditor({ width: 320, height: 568, fontScale: 1 });
-  await tap("More actions");
-  await tap("Add opening");
+  await chooseMenuItem("Add opening");
   expect(screen.getByRole("button", { name: "Opening 1 width: empty", selected: true })).toBeOnTheScreen();
 });
 
