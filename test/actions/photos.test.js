@@ -102,7 +102,7 @@ describe("recoverPendingPhoto", () => {
     expect(result).toEqual({ photoId: photo.id, measurementId: "m1" });
   });
 
-  test("forgets the job when the camera was cancelled", async () => {
+  test("clears the pending job when the camera was cancelled", async () => {
     await updateSettings(app.db, { pendingPhotoJobId: jobId });
     expect(await recoverPendingPhoto(app)).toBeNull();
     expect((await getSettings(app.db)).pendingPhotoJobId).toBeNull();

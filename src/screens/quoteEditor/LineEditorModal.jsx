@@ -66,7 +66,7 @@ export function LineEditorModal({ store, line, isListPriceMissing = false, onClo
   const unit = unitField.value;
   const canUpdateList = Boolean(line.priceItemId) && unit === line.unit && currency === listCurrency;
 
-  const [save] = useAction(
+  const [saveForm] = useAction(
     form.handleSubmit(async ({ shouldUpdateList, ...fields }) => {
       const options = { shouldUpdateList: shouldUpdateList && canUpdateList };
       const changes = { ...fields, measurementSource: getMeasurementSource(line, unit) };
@@ -79,7 +79,7 @@ export function LineEditorModal({ store, line, isListPriceMissing = false, onClo
   const footer = (
     <>
       <LiveLineTotal form={form} schema={schema} currency={currency} />
-      <Button label={isNew ? t("quoteEditor.addLine") : t("common.save")} onPress={save} />
+      <Button label={isNew ? t("quoteEditor.addLine") : t("common.save")} onPress={saveForm} />
     </>
   );
   return (
@@ -128,7 +128,7 @@ export function LineEditorModal({ store, line, isListPriceMissing = false, onClo
           type="decimal"
           label={t("quoteEditor.waste")}
           suffix="%"
-          onSubmit={save}
+          onSubmit={saveForm}
         />
       </FieldRow>
       <CardList>
