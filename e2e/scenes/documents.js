@@ -45,6 +45,12 @@ export const scenes = [
   },
   { name: "previewError", route: createPreviewRoute("draft"), faults: { readFault: "fail", readMatch: "quoteLines" } },
   {
+    name: "previewNoCompany",
+    route: createPreviewRoute("draft"),
+    prepare: ({ app, load }) => load("db/settings").updateSettings(app.db, { companyName: "" }),
+    steps: waitForDocument,
+  },
+  {
     name: "previewMissingImage",
     route: createPreviewRoute("draft"),
     prepare: ({ app, load }) => load("db/settings").updateSettings(app.db, { logoPath: "media/missing.png" }),

@@ -86,6 +86,13 @@ export const scenes = [
     hasLargeTextCheck: true,
   },
   {
+    name: "belowPrices",
+    prepare: ({ app, ids, load }) =>
+      load("db/quotes").updateDraft(app.db, ids.quotes.draft, { discountType: "amount", discountValue: "9000" }),
+    route: openQuote("draft"),
+    height: 1400,
+  },
+  {
     name: "measurementChanged",
     prepare: async ({ app, ids, load }) => {
       const { getMeasurement, updateMeasurement } = load("db/measurements");
