@@ -53,14 +53,14 @@ const scrollToPhotos = ({ findText, t }) => findText(t("photos.title")).evaluate
 
 export const scenes = [
   { name: "editor", hasLargeTextCheck: true, route: getBalconyRoute, steps: moveLabel },
-  { name: "editor-empty", data: "setup", prepare: preparePlainPhoto, route: getPhotoRoute },
+  { name: "editorEmpty", data: "setup", prepare: preparePlainPhoto, route: getPhotoRoute },
   {
-    name: "editor-landscape",
+    name: "editorLandscape",
     route: (ids) => ["PhotoEditor", { photoId: ids.photos[1] }],
     steps: ({ press, t }) => press(t("photoTools.move")),
   },
   {
-    name: "editor-magnifier",
+    name: "editorMagnifier",
     route: getBalconyRoute,
     async steps({ page, press, t }) {
       await press(t("photoTools.dimension"));
@@ -70,22 +70,22 @@ export const scenes = [
     capture: ({ page }, path) => page.screenshot({ path: `${path}.png` }),
   },
   {
-    name: "editor-zoomed",
+    name: "editorZoomed",
     route: getBalconyRoute,
     steps: (controls) => pressInOrder(controls, ["common.more", "photoEditor.zoomIn"]),
   },
-  { name: "editor-loading", route: getBalconyRoute, faults: { readFault: "stall", readMatch: "FROM photos" } },
-  { name: "editor-error", route: getBalconyRoute, faults: { readFault: "fail", readMatch: "FROM photos" } },
-  { name: "editor-missing-file", prepare: removePhotoFiles, route: getBalconyRoute },
-  { name: "editor-damaged-file", prepare: damagePhotoFile, route: getBalconyRoute },
-  { name: "editor-menu", route: getBalconyRoute, steps: ({ press, t }) => press(t("common.more")) },
+  { name: "editorLoading", route: getBalconyRoute, faults: { readFault: "stall", readMatch: "FROM photos" } },
+  { name: "editorError", route: getBalconyRoute, faults: { readFault: "fail", readMatch: "FROM photos" } },
+  { name: "editorMissingFile", prepare: removePhotoFiles, route: getBalconyRoute },
+  { name: "editorDamagedFile", prepare: damagePhotoFile, route: getBalconyRoute },
+  { name: "editorMenu", route: getBalconyRoute, steps: ({ press, t }) => press(t("common.more")) },
   {
-    name: "editor-delete",
+    name: "editorDelete",
     route: getBalconyRoute,
     steps: (controls) => pressInOrder(controls, ["common.more", "photoEditor.deletePhoto"]),
   },
   {
-    name: "editor-discard",
+    name: "editorDiscard",
     route: getBalconyRoute,
     async steps(controls) {
       await moveLabel(controls);
@@ -93,7 +93,7 @@ export const scenes = [
     },
   },
   {
-    name: "editor-storage-full",
+    name: "editorStorageFull",
     route: getBalconyRoute,
     async steps(controls) {
       await moveLabel(controls);
@@ -101,16 +101,16 @@ export const scenes = [
       await pressInOrder(controls, ["common.save"]);
     },
   },
-  { name: "label-new", route: getBalconyRoute, steps: ({ page }) => clickPhoto(page, 0.5, 0.35) },
+  { name: "labelNew", route: getBalconyRoute, steps: ({ page }) => clickPhoto(page, 0.5, 0.35) },
   {
-    name: "label-linked",
+    name: "labelLinked",
     hasLargeTextCheck: true,
     route: getBalconyRoute,
     steps: ({ page }) => clickPhoto(page, 0.52, 0.56),
   },
-  { name: "dimension-edit", route: getBalconyRoute, steps: ({ page }) => clickPhoto(page, 0.52, 0.135) },
+  { name: "dimensionEdit", route: getBalconyRoute, steps: ({ page }) => clickPhoto(page, 0.52, 0.135) },
   {
-    name: "dimension-invalid",
+    name: "dimensionInvalid",
     route: getBalconyRoute,
     async steps(controls) {
       await drawLine(controls);
@@ -119,7 +119,7 @@ export const scenes = [
     },
   },
   {
-    name: "dimension-links",
+    name: "dimensionLinks",
     route: getBalconyRoute,
     async steps(controls) {
       await drawLine(controls);
@@ -127,11 +127,11 @@ export const scenes = [
     },
   },
   { name: "job", route: getJobRoute, steps: scrollToPhotos },
-  { name: "job-empty", route: getEmptyJobRoute, steps: scrollToPhotos },
-  { name: "job-unreadable", prepare: removePhotoFiles, route: getJobRoute, steps: scrollToPhotos },
+  { name: "jobEmpty", route: getEmptyJobRoute, steps: scrollToPhotos },
+  { name: "jobUnreadable", prepare: removePhotoFiles, route: getJobRoute, steps: scrollToPhotos },
   { name: "add", route: getJobRoute, steps: ({ press, t }) => press(t("photos.add")) },
   {
-    name: "add-importing",
+    name: "addImporting",
     route: getJobRoute,
     async steps(controls) {
       await controls.evaluate(({ services }) => void (services.images.takePhoto = () => new Promise(() => {})));
@@ -139,7 +139,7 @@ export const scenes = [
     },
   },
   {
-    name: "add-denied",
+    name: "addDenied",
     hasLargeTextCheck: true,
     route: getJobRoute,
     async steps(controls) {
@@ -148,7 +148,7 @@ export const scenes = [
     },
   },
   {
-    name: "add-unreadable",
+    name: "addUnreadable",
     route: getJobRoute,
     async steps(controls) {
       await controls.evaluate(({ services }) => services.images.queueImage({ bytes: new Uint8Array(8) }));
@@ -156,12 +156,12 @@ export const scenes = [
     },
   },
   {
-    name: "add-from-measurement",
+    name: "addFromMeasurement",
     route: getMeasurementRoute,
     steps: ({ press, t }) => press(t("measurementEditor.annotatePhoto")),
   },
   {
-    name: "add-job-photo",
+    name: "addJobPhoto",
     route: getMeasurementRoute,
     steps: (controls) => pressInOrder(controls, ["measurementEditor.annotatePhoto", "photos.useJobPhoto"]),
   },
@@ -173,7 +173,7 @@ export const scenes = [
     steps: ({ press, t }) => press(t("quoteEditor.photos")),
   },
   {
-    name: "quote-empty",
+    name: "quoteEmpty",
     prepare: createDraftWithoutPhotos,
     route: getDraftRoute,
     steps: ({ press, t }) => press(t("quoteEditor.photos")),

@@ -65,7 +65,10 @@ export async function createBackup({ db, services, format }, taskOptions) {
   }
 }
 
-/** Archives the files of a data `directory` byte for byte, without opening its database. Resolves to `{ archivePath }`. */
+/**
+ * Archives the files of a data `directory` byte for byte, without opening its database.
+ * Resolves to `{ archivePath }`.
+ */
 export async function createRawBackup({ services, format }, directory, taskOptions) {
   const { files } = services;
   await deleteEarlierArchives(files);

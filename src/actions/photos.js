@@ -60,7 +60,10 @@ export async function addPhotoFromSource(app, source, { jobId, measurementId }) 
   }
 }
 
-/** Imports a photo that was taken while Android had killed the app. Resolves to `{ photoId, measurementId }` or null. */
+/**
+ * Imports a photo that was taken while Android had killed the app.
+ * Resolves to `{ photoId, measurementId }` or null.
+ */
 export async function recoverPendingPhoto(app) {
   const { images } = app.services;
   const { pendingPhotoJobId: jobId, pendingPhotoMeasurementId: measurementId } = await getSettings(app.db);

@@ -18,7 +18,10 @@ export async function createPrivateDirectory(files, directory) {
   }
 }
 
-/** Returns the `filePath` of every file in the media directory of `dataDirectory`, whether or not a row refers to it. */
+/**
+ * Returns the `filePath` of every file in the media directory of `dataDirectory`, whether or not a row
+ * refers to it.
+ */
 export async function listMediaPaths(files, dataDirectory) {
   return (await files.listDirectory(`${dataDirectory}/media`)).map((name) => `media/${name}`);
 }

@@ -9,7 +9,10 @@ const decodeMeasurement = createRowDecoder({ json: ["dimensions", "openings"] })
 // Sorts after every job's key, so that the descending list starts with the measurements that have no job.
 const NO_JOB_SORT_KEY = "~";
 
-/** Returns the columns that put a measurement last in its job. The job's order is copied so one index serves the list. */
+/**
+ * Returns the columns that put a measurement last in its job.
+ * The job's order is copied so one index serves the list.
+ */
 async function getListColumns(tx, jobId) {
   const job = jobId ? await tx.getFirst("SELECT createdAt FROM jobs WHERE id = ?", [jobId]) : null;
   const jobSortKey = job ? `${String(job.createdAt).padStart(15, "0")} ${jobId}` : NO_JOB_SORT_KEY;
@@ -36,7 +39,10 @@ function buildContentColumns(fields) {
   };
 }
 
-/** Stores `{ jobId?, templateId?, shape, label?, note?, dimensions, openings?, pieceCount?, unit? }`; returns the id. */
+/**
+ * Stores `{ jobId?, templateId?, shape, label?, note?, dimensions, openings?, pieceCount?, unit? }`;
+ * returns the id.
+ */
 export function createMeasurement(db, fields) {
   return db.runInTransaction(async (tx) => {
     const id = db.createId();

@@ -44,7 +44,10 @@ export function addEditedLine(db, quoteId, line, { shouldUpdateList }) {
   });
 }
 
-/** Updates a line and, if `shouldUpdateList`, saves its price to its price item. Returns the stored `{ line, quote }`. */
+/**
+ * Updates a line and, if `shouldUpdateList`, saves its price to its price item.
+ * Returns the stored `{ line, quote }`.
+ */
 export function saveLineEdit(db, lineId, changes, { shouldUpdateList = false } = {}) {
   return db.runInTransaction(async (tx) => {
     const line = await updateQuoteLine(tx, lineId, changes);

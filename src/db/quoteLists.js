@@ -54,7 +54,10 @@ export function countOpenQuotes(db, today) {
   );
 }
 
-/** Returns the current revisions that were sent at or after `startTime`, with the fields that calculateResults reads. */
+/**
+ * Returns the current revisions that were sent at or after `startTime`, with the fields that
+ * calculateResults reads.
+ */
 export function listSentQuoteTotals(db, startTime) {
   return db.getAll("SELECT status, currency, totalAmount, sentAt FROM quotes WHERE superseded = 0 AND sentAt >= ?", [
     startTime,

@@ -1,7 +1,10 @@
 import { createContext, useContext } from "react";
 import { useStore } from "zustand";
 
-/** Holds `{ db, services, format, restart, settingsStore }`. `db` and `settingsStore` are null until the database opens. */
+/**
+ * Holds `{ db, services, format, restart, settingsStore }`.
+ * `db` and `settingsStore` are null until the database opens.
+ */
 export const AppContext = createContext(null);
 
 /** Returns the first argument of every action. */

@@ -1,4 +1,5 @@
 import { listQuoteLines } from "../../src/db/quoteLines";
+import { yieldToEventLoop } from "../../src/domain/chunkedWork";
 import { createQuoteStore } from "../../src/state/quoteStore";
 import { createTestApp } from "../support/createTestApp";
 import { createDraftFixture } from "../support/quoteFixtures";
@@ -10,7 +11,7 @@ test("a reload that started before a line edit does not leave the earlier total"
   const store = createQuoteStore(app.db, quoteId);
   const disconnect = store.connect();
   await store.reload();
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await yieldToEventLoop();
 
   await Promise.all([store.reload(), store.editLine(line.id, { quantity: "1" })]);
   disconnect();

@@ -11,7 +11,10 @@ export async function replaceLogo(app, color) {
   await saveSettingsWithLogo(app, { logoSourcePath: await pickLogo(app) });
 }
 
-/** Returns an app with a logo, and the ids of a draft with two photos whose labels follow the first line's measurement. */
+/**
+ * Returns an app with a logo, and the ids of a draft with two photos whose labels follow the first
+ * line's measurement.
+ */
 export async function createIllustratedQuote() {
   const app = await createTestApp();
   const ids = await addQuoteSample(app, QUOTE_SAMPLES.onePage);

@@ -21,7 +21,10 @@ async function loadInitialState(db, { measurementId, jobId, quoteId }) {
   return { form, measurementId: null, jobId: jobId ?? quote?.jobId ?? null };
 }
 
-/** Route params: `{ measurementId?, jobId?, quoteId? }`. With `quoteId`, Add to quote returns to that quote's editor. */
+/**
+ * Route params: `{ measurementId?, jobId?, quoteId? }`.
+ * With `quoteId`, Add to quote returns to that quote's editor.
+ */
 export function MeasurementEditorScreen({ route }) {
   const { t } = useFormat();
   const params = route.params ?? {};

@@ -8,7 +8,10 @@ import { describeTemplate } from "../../i18n/measurementText";
 import { useApp } from "../../state/appContext";
 import { useAction } from "../../state/useAction";
 
-/** Stores `draft`, `{ name, shape, unit, hasHeight }`, under the name that the user types, and closes with the template. */
+/**
+ * Stores `draft`, `{ name, shape, unit, hasHeight }`, under the name that the user types, and closes
+ * with the template.
+ */
 export function NewTemplateModal({ draft, onClose }) {
   const { db, format } = useApp();
   const { t } = format;

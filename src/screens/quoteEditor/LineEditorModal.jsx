@@ -43,7 +43,10 @@ function getMeasurementSource(line, unit) {
   return createTypedSource(line.measurementSource.measurement);
 }
 
-/** Edits `line`, or adds it to the quote if it has no id yet. `isListPriceMissing` presets saving its price to the list. */
+/**
+ * Edits `line`, or adds it to the quote if it has no id yet.
+ * `isListPriceMissing` presets saving its price to the list.
+ */
 export function LineEditorModal({ store, line, isListPriceMissing = false, onClose }) {
   const { db, format } = useApp();
   const { t, formatInput } = format;
