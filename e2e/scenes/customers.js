@@ -1,12 +1,7 @@
+import { createMenuSteps } from "../support/steps";
+
 const getCustomerRoute = (key) => (ids) => ["Customer", { customerId: ids.customers[key] }];
 const getJobRoute = (key) => (ids) => ["Job", { jobId: ids.jobs[key] }];
-
-const pressMenuItem =
-  (labelKey) =>
-  async ({ t, press }) => {
-    await press(t("common.more"));
-    await press(t(labelKey));
-  };
 
 async function addCustomerWithJob({ app, load }) {
   const customerId = await load("db/customers").createCustomer(app.db, { name: "Ayşe Işık", phone: "0555 000 00 00" });
@@ -76,25 +71,25 @@ export const scenes = [
   { name: "cardError", route: getCustomerRoute("main"), faults: { readFault: "fail", readMatch: "quotes" } },
   { name: "cardMissing", route: () => ["Customer", { customerId: "deleted" }] },
   { name: "cardMenu", route: getCustomerRoute("main"), steps: ({ t, press }) => press(t("common.more")) },
-  { name: "deleteRefused", route: getCustomerRoute("main"), steps: pressMenuItem("customer.delete") },
+  { name: "deleteRefused", route: getCustomerRoute("main"), steps: createMenuSteps("customer.delete") },
   {
     name: "deleteDialog",
     prepare: addCustomerWithJob,
     route: ({ customerId }) => ["Customer", { customerId }],
-    steps: pressMenuItem("customer.delete"),
+    steps: createMenuSteps("customer.delete"),
   },
 
   { name: "job", route: getJobRoute("balcony"), height: 1300, hasLargeTextCheck: true },
   { name: "jobEmpty", route: getJobRoute("empty"), height: 1000 },
   { name: "jobError", route: getJobRoute("balcony"), faults: { readFault: "fail", readMatch: "FROM jobs" } },
   { name: "jobNew", route: getCustomerRoute("main"), steps: ({ t, press }) => press(t("job.new")) },
-  { name: "jobEditor", route: getJobRoute("balcony"), steps: pressMenuItem("job.edit") },
-  { name: "jobDeleteRefused", route: getJobRoute("balcony"), steps: pressMenuItem("job.delete") },
+  { name: "jobEditor", route: getJobRoute("balcony"), steps: createMenuSteps("job.edit") },
+  { name: "jobDeleteRefused", route: getJobRoute("balcony"), steps: createMenuSteps("job.delete") },
   {
     name: "jobDeleteDialog",
     prepare: addCustomerWithJob,
     route: ({ jobId }) => ["Job", { jobId }],
-    steps: pressMenuItem("job.delete"),
+    steps: createMenuSteps("job.delete"),
   },
 
   { name: "picker", steps: openCustomerPicker },

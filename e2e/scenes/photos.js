@@ -1,4 +1,5 @@
 import { beginDrag, clickPhoto, dragPointer, getPhotoPoint, preparePlainPhoto } from "../support/photoEditor";
+import { pressInOrder } from "../support/steps";
 
 const getBalconyRoute = (ids) => ["PhotoEditor", { photoId: ids.photos[0] }];
 const getPhotoRoute = (ids) => ["PhotoEditor", { photoId: ids.photoId }];
@@ -43,10 +44,6 @@ const moveLabel = ({ page }) => dragOnPhoto(page, [0.52, 0.56], [0.53, 0.6]);
 async function drawLine({ page, press, t }) {
   await press(t("photoTools.dimension"));
   await dragOnPhoto(page, [0.2, 0.88], [0.84, 0.88]);
-}
-
-async function pressInOrder({ press, t }, keys) {
-  for (const key of keys) await press(t(key));
 }
 
 const scrollToPhotos = ({ findText, t }) => findText(t("photos.title")).evaluate((title) => title.scrollIntoView());

@@ -1,14 +1,11 @@
+import { chooseMenuItem } from "../support/steps";
+
 const openQuote = (name) => (ids) => ["QuoteEditor", { quoteId: ids.quotes[name] }];
 const openPreparedQuote = (ids) => ["QuoteEditor", { quoteId: ids.quoteId }];
 
 async function openFirstLine({ page, waitUntilIdle }) {
   await page.getByTestId("quoteLine").first().getByRole("button").nth(1).click();
   await waitUntilIdle();
-}
-
-async function chooseMenuItem({ press, t }, key) {
-  await press(t("common.more"));
-  await press(t(key));
 }
 
 async function typeAgreedTotal(controls, text) {

@@ -1,3 +1,5 @@
+import { createMenuSteps } from "../support/steps";
+
 // Each `prepare` function is serialised and runs in the browser, so it shares nothing with this file.
 
 async function addLargeExpiredQuotes({ app, ids, load }) {
@@ -53,10 +55,7 @@ function createMenuScene(name, quoteKey, key) {
   return {
     name,
     route: (ids) => ["QuoteEditor", { quoteId: ids.quotes[quoteKey] }],
-    async steps({ press, t }) {
-      await press(t("common.more"));
-      await press(t(key));
-    },
+    steps: createMenuSteps(key),
   };
 }
 
