@@ -1,7 +1,7 @@
 import { chooseMenuItem } from "../support/steps";
 
-const openQuote = (name) => (ids) => ["QuoteEditor", { quoteId: ids.quotes[name] }];
-const openPreparedQuote = (ids) => ["QuoteEditor", { quoteId: ids.quoteId }];
+const createQuoteRoute = (name) => (ids) => ["QuoteEditor", { quoteId: ids.quotes[name] }];
+const getPreparedQuoteRoute = (ids) => ["QuoteEditor", { quoteId: ids.quoteId }];
 
 async function openFirstLine({ page, waitUntilIdle }) {
   await page.getByTestId("quoteLine").first().getByRole("button").nth(1).click();
@@ -57,15 +57,15 @@ const draftScenes = {
 };
 
 export const scenes = [
-  { name: "draft", route: openQuote("draft") },
-  { name: "draftWhole", route: openQuote("draft"), height: 1400, hasLargeTextCheck: true },
-  ...Object.entries(draftScenes).map(([name, steps]) => ({ name, route: openQuote("draft"), steps })),
+  { name: "draft", route: createQuoteRoute("draft") },
+  { name: "draftWhole", route: createQuoteRoute("draft"), height: 1400, hasLargeTextCheck: true },
+  ...Object.entries(draftScenes).map(([name, steps]) => ({ name, route: createQuoteRoute("draft"), steps })),
   {
     name: "empty",
     prepare: async ({ app, ids, load }) => ({
       quoteId: await load("actions/startQuote").startQuote(app, { customerId: ids.customers.noQuotes }),
     }),
-    route: openPreparedQuote,
+    route: getPreparedQuoteRoute,
   },
   {
     name: "longValues",
@@ -78,7 +78,7 @@ export const scenes = [
       ]);
       return { quoteId };
     },
-    route: openPreparedQuote,
+    route: getPreparedQuoteRoute,
     height: 1100,
     hasLargeTextCheck: true,
   },
@@ -86,7 +86,7 @@ export const scenes = [
     name: "belowPrices",
     prepare: ({ app, ids, load }) =>
       load("db/quotes").updateDraft(app.db, ids.quotes.draft, { discountType: "amount", discountValue: "9000" }),
-    route: openQuote("draft"),
+    route: createQuoteRoute("draft"),
     height: 1400,
   },
   {
@@ -96,20 +96,20 @@ export const scenes = [
       const measurement = await getMeasurement(app.db, ids.measurements.front);
       await updateMeasurement(app.db, measurement.id, { ...measurement, pieceCount: 4 });
     },
-    route: openQuote("draft"),
+    route: createQuoteRoute("draft"),
   },
   {
     name: "revisionDraft",
     prepare: async ({ app, ids, load }) => ({
       quoteId: await load("db/quoteLifecycle").createRevision(app.db, ids.quotes.sent),
     }),
-    route: openPreparedQuote,
+    route: getPreparedQuoteRoute,
   },
-  { name: "unpriced", route: openQuote("unpriced"), steps: ({ press, t }) => press(t("quoteEditor.preview")) },
-  { name: "sent", route: openQuote("sent"), height: 1600, hasLargeTextCheck: true },
-  { name: "sentMenu", route: openQuote("sent"), steps: ({ press, t }) => press(t("common.more")) },
-  ...["revised", "expired", "approved", "lost", "superseded"].map((name) => ({ name, route: openQuote(name) })),
-  { name: "loading", route: openQuote("draft"), faults: { readFault: "stall" } },
-  { name: "error", route: openQuote("draft"), faults: { readFault: "fail", readMatch: "FROM quoteLines" } },
+  { name: "unpriced", route: createQuoteRoute("unpriced"), steps: ({ press, t }) => press(t("quoteEditor.preview")) },
+  { name: "sent", route: createQuoteRoute("sent"), height: 1600, hasLargeTextCheck: true },
+  { name: "sentMenu", route: createQuoteRoute("sent"), steps: ({ press, t }) => press(t("common.more")) },
+  ...["revised", "expired", "approved", "lost", "superseded"].map((name) => ({ name, route: createQuoteRoute(name) })),
+  { name: "loading", route: createQuoteRoute("draft"), faults: { readFault: "stall" } },
+  { name: "error", route: createQuoteRoute("draft"), faults: { readFault: "fail", readMatch: "FROM quoteLines" } },
   { name: "deleted", route: () => ["QuoteEditor", { quoteId: "deleted" }] },
 ];
