@@ -15,10 +15,13 @@ async function pressOption({ page, t, press }, label) {
   await press(label);
 }
 
+/** A shape without its own segment, which at large text includes L and U, is under More. */
 async function selectShape({ page, t, press }, shape) {
-  const isCommon = ["length", "rectangle", "L", "U"].includes(shape);
-  if (!isCommon) await press(t("measurementEditor.more"));
-  await page.getByRole("radio", { name: shape.length === 1 ? shape : t(`shapes.${shape}`), exact: true }).click();
+  const findRadio = (name) => page.getByRole("radio", { name, exact: true });
+  const segment = findRadio(shape.length === 1 ? shape : t(`shapes.${shape}`));
+  if ((await segment.count()) > 0) return segment.click();
+  await press(t("measurementEditor.more"));
+  return findRadio(t(`shapes.${shape}`)).click();
 }
 
 const getNewEditorRoute = (ids) => ["MeasurementEditor", { jobId: ids.jobs.balcony }];

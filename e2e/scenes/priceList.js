@@ -82,6 +82,11 @@ async function selectMaterials({ page, fill, waitUntilIdle, t }) {
   await waitUntilIdle();
 }
 
+async function searchWithoutResults({ fill, findText, t }) {
+  await fill(t("priceList.search"), "xyz");
+  await findText(t("common.noResults")).waitFor();
+}
+
 const pressApplyChange = ({ page, t }) =>
   page.getByRole("button", { name: new RegExp(t("priceAdjustment.apply", { count: 2, number: "\\d+" })) }).click();
 
@@ -102,7 +107,7 @@ export const scenes = [
   { name: "listNotSeeded", data: "setup", route: "PriceList", prepare: simulateSeedingFailure },
   { name: "listLoading", route: "PriceList", faults: { readFault: "stall", readMatch: LIST_READ } },
   { name: "listError", route: "PriceList", faults: { readFault: "fail", readMatch: LIST_READ } },
-  { name: "listNoResults", route: "PriceList", steps: ({ fill, t }) => fill(t("priceList.search"), "xyz") },
+  { name: "listNoResults", route: "PriceList", steps: searchWithoutResults },
   {
     name: "listInactive",
     route: "PriceList",
@@ -158,9 +163,9 @@ export const scenes = [
   {
     name: "pickerNoResults",
     route: "KitEditor",
-    async steps({ fill, press, t }) {
-      await press(t("priceList.addItem"));
-      await fill(t("priceList.search"), "xyz");
+    async steps(controls) {
+      await controls.press(controls.t("priceList.addItem"));
+      await searchWithoutResults(controls);
     },
   },
   {

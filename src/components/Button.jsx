@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { radii, sizes, spacing } from "../theme/tokens";
+import { MAX_FONT_SCALE, radii, sizes, spacing } from "../theme/tokens";
 import { useLayout } from "../theme/useLayout";
 import { useColors } from "../theme/useTheme";
 import { Icon } from "./Icon";
@@ -20,7 +20,18 @@ function getAppearance(variant, colors) {
 }
 
 /** `variant` is "primary", "secondary", "plain", "danger" or "dangerPlain". `onPress` gets no event. */
-export function Button({ label, icon, variant = "primary", isSmall, isDisabled, isBusy, onPress, style, ...props }) {
+export function Button({
+  label,
+  icon,
+  variant = "primary",
+  isSmall,
+  isDisabled,
+  isBusy,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  onPress,
+  style,
+  ...props
+}) {
   const colors = useColors();
   const { isTextOnly } = useLayout();
   // At the largest text sizes a label of several words needs the width of the icon.
@@ -37,7 +48,13 @@ export function Button({ label, icon, variant = "primary", isSmall, isDisabled, 
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {!isBusy && hasIcon && <Icon name={icon} size={isSmall ? 18 : 20} color={color} isInline />}
-      <Text variant={isSmall ? "label" : "button"} color={color} isCentered style={styles.label}>
+      <Text
+        variant={isSmall ? "label" : "button"}
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -28,7 +28,7 @@ export function DiagramCard() {
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: 0, gap: 0 },
   diagram: { flexGrow: 1, minHeight: 84, marginHorizontal: spacing.md, marginVertical: spacing.sm },
-  compactDiagram: { marginVertical: 2 },
+  compactDiagram: { marginVertical: spacing.xs },
   summary: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.sm },
   compactSummary: { paddingVertical: spacing.xs },
   shortCard: { flexDirection: "row", gap: spacing.sm, padding: spacing.xs },

@@ -27,7 +27,7 @@ export function FieldError({ style }) {
   if (!message) return null;
   return (
     <View style={[styles.error, style]}>
-      <Icon name="alert-circle" size={18} color="danger" />
+      <Icon name="alert-circle" size={18} color="danger" style={styles.icon} />
       <Text
         role="alert"
         variant="secondary"
@@ -43,5 +43,6 @@ export function FieldError({ style }) {
 
 const styles = StyleSheet.create({
   error: { flexDirection: "row", gap: 6 },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1 },
 });

@@ -66,6 +66,7 @@ export function FieldTile({ field, name, onLayout }) {
 const useStyles = createStyleHook((colors) => ({
   tile: {
     flexGrow: 1,
+    alignSelf: "stretch",
     maxWidth: 260,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,

@@ -13,7 +13,7 @@ import { Keypad } from "./Keypad";
 import { OptionChips } from "./OptionChips";
 import { ShapeSelector } from "./ShapeSelector";
 import { useEditorActions } from "./useEditorActions";
-import { useEditorLayout } from "./useEditorLayout";
+import { MAX_EDITOR_FONT_SCALE, useEditorLayout } from "./useEditorLayout";
 
 /** The fields and the keypad are docked at the bottom. The rest fills the height above them, and scrolls if it must. */
 export function MeasurementEditor({ quoteId }) {
@@ -21,6 +21,7 @@ export function MeasurementEditor({ quoteId }) {
   const insets = useSafeAreaInsets();
   const { isCompact, isShort } = useEditorLayout();
   const actions = useEditorActions(quoteId);
+  const buttonProps = { isSmall: isCompact, maxFontSizeMultiplier: MAX_EDITOR_FONT_SCALE };
 
   return (
     <Screen isScrollable={false} header={<EditorHeader actions={actions} />}>
@@ -38,16 +39,11 @@ export function MeasurementEditor({ quoteId }) {
             <Button
               variant="secondary"
               label={t("common.save")}
-              isSmall={isCompact}
+              {...buttonProps}
               onPress={actions.save}
               style={styles.save}
             />
-            <Button
-              label={t("addToQuote.action")}
-              isSmall={isCompact}
-              onPress={actions.addToQuote}
-              style={styles.add}
-            />
+            <Button label={t("addToQuote.action")} {...buttonProps} onPress={actions.addToQuote} style={styles.add} />
           </View>
         </BottomBar>
       </View>

@@ -4,6 +4,7 @@ import { Text } from "../../components/Text";
 import { Touchable } from "../../components/Touchable";
 import { sizes, spacing } from "../../theme/tokens";
 import { createStyleHook } from "../../theme/useTheme";
+import { MAX_EDITOR_FONT_SCALE } from "./useEditorLayout";
 import { useEditorOptions } from "./useEditorOptions";
 
 export function OptionChips() {
@@ -21,7 +22,7 @@ export function OptionChips() {
         <Touchable key={shortLabel} aria-label={label} onPress={() => onPress()} style={styles.target}>
           <View style={[styles.chip, isSet && styles.setChip]}>
             <Icon name={icon} size={15} color={isSet ? "onFill" : "accent"} />
-            <Text variant="chip" color={isSet ? "onFill" : "accent"}>
+            <Text variant="chip" color={isSet ? "onFill" : "accent"} maxFontSizeMultiplier={MAX_EDITOR_FONT_SCALE}>
               {shortLabel}
             </Text>
           </View>
@@ -40,7 +41,7 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: 10,
-    paddingVertical: spacing.sm,
+    minHeight: 32,
     borderRadius: 16,
     backgroundColor: colors.raised,
   },

@@ -65,7 +65,7 @@ export function AnnotationModal({ annotation, measurements, isNew, shouldStartLi
     { value: "typed", label: t("annotation.typed") },
     { value: "linked", label: t("annotation.linked") },
   ];
-  const footer = (
+  const footer = (!isNew || source === "typed") && (
     <ButtonRow>
       {!isNew && (
         <Button
