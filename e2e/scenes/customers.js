@@ -68,7 +68,12 @@ export const scenes = [
     }),
     route: ({ customerId }) => ["Customer", { customerId }],
   },
-  { name: "cardError", route: getCustomerRoute("main"), faults: { readFault: "fail", readMatch: "quotes" } },
+  {
+    name: "cardError",
+    route: getCustomerRoute("main"),
+    faults: { readFault: "fail", readMatch: "quotes" },
+    height: 1000,
+  },
   { name: "cardMissing", route: () => ["Customer", { customerId: "deleted" }] },
   { name: "cardMenu", route: getCustomerRoute("main"), steps: ({ t, press }) => press(t("common.more")) },
   { name: "deleteRefused", route: getCustomerRoute("main"), steps: createMenuSteps("customer.delete") },

@@ -48,8 +48,8 @@ const draftScenes = {
   terms: ({ press, t }) => press(t("quoteEditor.termsAndDeposit")),
   pdfOptions: ({ press, t }) => press(t("quoteEditor.pdfOptions")),
   validity: ({ press, t }) => press(t("quoteEditor.validUntil")),
-  agreedTotal: (controls) => typeAgreedTotal(controls, "19500"),
-  agreedTotalBelowPrices: (controls) => typeAgreedTotal(controls, "9000"),
+  agreedTotal: (controls) => typeAgreedTotal(controls, { en: "1560", tr: "19500" }[controls.language]),
+  agreedTotalBelowPrices: (controls) => typeAgreedTotal(controls, { en: "720", tr: "9000" }[controls.language]),
   async agreedTotalTooHigh(controls) {
     await typeAgreedTotal(controls, "9000000");
     await controls.press(controls.t("agreedTotal.apply"));

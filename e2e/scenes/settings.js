@@ -45,7 +45,7 @@ const setupScenes = [
 export const scenes = [
   ...setupScenes.map((scene) => ({ data: "empty", ...scene })),
   { name: "overview", route: "Settings", height: 1000, hasLargeTextCheck: true },
-  { name: "notificationsDenied", data: "setup", route: "Settings", options: { notifications: "denied" } },
+  { name: "notificationsDenied", data: "setup", route: "Settings", options: { notifications: "denied" }, height: 1000 },
   { name: "trades", route: "Settings", steps: ({ t, press }) => press(t("settings.trade")) },
   { name: "languages", route: "Settings", steps: ({ t, press }) => press(t("settings.language")) },
   { name: "countries", route: "Settings", steps: ({ t, press }) => press(t("settings.country")) },
@@ -69,6 +69,7 @@ export const scenes = [
   { name: "company", route: "CompanySettings" },
   {
     name: "companyInvalid",
+    height: 1000,
     data: "setup",
     route: "CompanySettings",
     async steps({ t, press, fill }) {

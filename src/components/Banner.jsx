@@ -62,7 +62,7 @@ export function Banner({ tone = "info", icon, title, message, actions = [], styl
 }
 
 const useStyles = createStyleHook((colors) => ({
-  banner: { gap: 6, padding: spacing.md, borderRadius: radii.button },
+  banner: { gap: 6, padding: spacing.md - 1, borderRadius: radii.button, borderWidth: 1, borderColor: colors.card },
   notice: { flexDirection: "row", gap: 10 },
   body: { flex: 1, gap: 2, paddingTop: 1 },
   actions: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm, marginBottom: -spacing.xs },

@@ -42,7 +42,9 @@ function JobAndNumber({ quote }) {
           {SEPARATOR}
         </Text>
       )}
-      <Text variant="secondary">{formatQuoteNumber(quote)}</Text>
+      <Text variant="secondary" style={styles.number}>
+        {formatQuoteNumber(quote)}
+      </Text>
     </View>
   );
 }
@@ -66,5 +68,6 @@ export function QuoteRow({ quote, title = quote.customerName, subtitle }) {
 
 const styles = StyleSheet.create({
   details: { flexDirection: "row", columnGap: spacing.xs },
+  number: { flexShrink: 0 },
   job: { flexShrink: 1 },
 });

@@ -121,7 +121,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingBottom: spacing.sm,
   },
   titles: { flex: 1 },
-  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  toolbar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   fittedBody: { flexShrink: 1 },
   fittedContent: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   dividedFooter: { borderTopWidth: 1, borderTopColor: colors.divider },

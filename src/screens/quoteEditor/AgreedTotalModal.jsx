@@ -1,6 +1,7 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { Button } from "../../components/Button";
-import { CardList } from "../../components/Card";
+import { Card } from "../../components/Card";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/modals/Sheet";
 import { updateDraft } from "../../db/quotes";
@@ -8,6 +9,7 @@ import { calculateAgreedTotal, getAgreedTotalRange, isBelowOwnPrices } from "../
 import { createAgreedTotalRule } from "../../forms/quoteSchemas";
 import { useApp } from "../../state/appContext";
 import { useAction } from "../../state/useAction";
+import { spacing } from "../../theme/tokens";
 import { BelowPricesBanner } from "./BelowPricesBanner";
 import { TotalsRow } from "./TotalsRow";
 
@@ -58,7 +60,7 @@ export function AgreedTotalModal({ quote, onClose }) {
       />
       {changes && <BelowPricesBanner totals={totals} currency={quote.currency} />}
       {changes && (
-        <CardList>
+        <Card style={styles.result}>
           <TotalsRow label={t("quoteEditor.discount")} amount={formatAmount(totals.discountAmount.neg())} />
           <TotalsRow
             label={t("agreedTotal.remaining")}
@@ -66,8 +68,12 @@ export function AgreedTotalModal({ quote, onClose }) {
             amount={formatAmount(remainingMargin)}
             amountColor={isBelowOwnPrices(totals) ? "danger" : "success"}
           />
-        </CardList>
+        </Card>
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  result: { gap: 0, paddingHorizontal: 0, paddingVertical: spacing.sm },
+});

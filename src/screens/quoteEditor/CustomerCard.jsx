@@ -50,7 +50,7 @@ export function CustomerCard() {
   function showCustomerMenu() {
     const items = [
       job && {
-        icon: "briefcase-outline",
+        icon: "construct-outline",
         label: t("quoteEditor.openJob"),
         subtitle: t("quoteEditor.openJobHint"),
         onPress: () => openRecord(navigation, "Job", { jobId }),

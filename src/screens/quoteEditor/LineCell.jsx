@@ -65,7 +65,7 @@ export const LineCell = memo(function LineCell({ lineId, isDragging, onDrag }) {
 
 const useStyles = createStyleHook((colors) => ({
   row: { flexDirection: "row" },
-  section: { backgroundColor: colors.tones.accent.fill },
+  section: { backgroundColor: colors.wash },
   unpriced: { backgroundColor: colors.warningCard },
   dragging: { borderRadius: radii.card, boxShadow: shadows.raised },
   handle: { width: sizes.touchTarget, maxHeight: 68, alignItems: "center", justifyContent: "center" },

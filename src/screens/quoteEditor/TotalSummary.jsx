@@ -30,6 +30,7 @@ const styles = StyleSheet.create({
     alignContent: "center",
     columnGap: spacing.md,
     paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
   },
   // With flexShrink too, Yoga would shrink a long figure beside the label and break it between its digits.
   figure: { flexGrow: 1, textAlign: "right" },

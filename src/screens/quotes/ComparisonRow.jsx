@@ -8,7 +8,7 @@ import { useLayout } from "../../theme/useLayout";
 const GROUP_ICONS = {
   added: { icon: "add", tone: "success" },
   removed: { icon: "remove", tone: "danger" },
-  changed: { icon: "pencil", tone: "info" },
+  changed: { icon: "swap-horizontal", tone: "info" },
   other: { icon: "options-outline", tone: "neutral" },
 };
 
