@@ -11,7 +11,7 @@ export function findLayoutProblems() {
     element.ariaLabelledByElements?.[0]?.textContent ||
     // Icon glyphs are private-use characters, which name nothing.
     element.textContent.replace(/\p{Co}/gu, "").trim();
-  const describe = (element) => `${element.role ?? element.localName} "${getName(element).slice(0, 60)}"`;
+  const describeElement = (element) => `${element.role ?? element.localName} "${getName(element).slice(0, 60)}"`;
 
   function findControlProblems(control) {
     const { offsetWidth: width, offsetHeight: height } = control;
@@ -19,8 +19,8 @@ export function findLayoutProblems() {
     const isSystemControl = control.matches("input[role=switch]") || control.closest("[data-testid=datePicker]");
     const isSmall = Math.min(width, height) < MIN_TARGET_SIZE && !isSystemControl;
     return [
-      !getName(control) && `${describe(control)} has no accessible name: ${control.outerHTML.slice(0, 160)}`,
-      isSmall && `${describe(control)} is ${width} x ${height}, under ${MIN_TARGET_SIZE}`,
+      !getName(control) && `${describeElement(control)} has no accessible name: ${control.outerHTML.slice(0, 160)}`,
+      isSmall && `${describeElement(control)} is ${width} x ${height}, under ${MIN_TARGET_SIZE}`,
     ];
   }
 
@@ -34,7 +34,9 @@ export function findLayoutProblems() {
   function findOverflowProblem(element) {
     const { left, right } = element.getBoundingClientRect();
     const isOutside = left < -1 || right > window.innerWidth + 1;
-    return isOutside && !isInHorizontalScroller(element) && `${describe(element)} overflows the screen horizontally`;
+    return (
+      isOutside && !isInHorizontalScroller(element) && `${describeElement(element)} overflows the screen horizontally`
+    );
   }
 
   const controls = [...document.querySelectorAll(controlSelector)].filter(isShown);

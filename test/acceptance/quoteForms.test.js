@@ -13,7 +13,7 @@ test("quick taps on Move down each move the line", async () => {
   expect((await listQuoteLines(db, quoteId)).at(-1).description).toBe("Glass panel");
 });
 
-test("a percentage's range error goes when the discount becomes an amount", async () => {
+test("a percentage's range error is cleared when the discount becomes an amount", async () => {
   await openDraft();
   await tap(/^Discount/);
   await fillIn("Discount", "500");

@@ -89,7 +89,7 @@ describe("a price typed in place", () => {
   });
 });
 
-test("a price being typed survives accepting the measurement's new quantity", async () => {
+test("a price being typed is kept after accepting the measurement's new quantity", async () => {
   await openDraftWithChangedMeasurement();
   await fillIn("Price of Glass panel", "1000");
   await tap(/^Use 6\.000/);

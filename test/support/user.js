@@ -25,7 +25,7 @@ export function waitUntilIdle() {
   return runTurns(IDLE_TURN_MS);
 }
 
-async function interact(dispatchEvent, turnMs = IDLE_TURN_MS) {
+async function dispatchAndWait(dispatchEvent, turnMs = IDLE_TURN_MS) {
   await act(async () => {
     dispatchEvent();
   });
@@ -41,17 +41,17 @@ function findPressable(target) {
 export async function tap(target) {
   const element = await findPressable(target);
   tapCount++;
-  await interact(() => fireEvent.press(element));
+  await dispatchAndWait(() => fireEvent.press(element));
 }
 
 /** Taps again while the first tap's work runs, and once more after it has finished, all within DOUBLE_TAP_MS. */
 export async function doubleTap(target) {
   const element = await findPressable(target);
-  await interact(() => {
+  await dispatchAndWait(() => {
     fireEvent.press(element);
     fireEvent.press(element);
   }, DOUBLE_TAP_TURN_MS);
-  await interact(() => fireEvent.press(element));
+  await dispatchAndWait(() => fireEvent.press(element));
 }
 
 /** Chooses `label` from the menu in the screen's header. */
@@ -63,26 +63,26 @@ export async function chooseMenuItem(label) {
 /** Replaces the text of the field labelled `label`. */
 export async function fillIn(label, text) {
   const field = await screen.findByLabelText(label);
-  await interact(() => fireEvent.changeText(field, text));
+  await dispatchAndWait(() => fireEvent.changeText(field, text));
 }
 
 export async function pressReturnKey(label) {
   const field = await screen.findByLabelText(label);
   tapCount++;
-  await interact(() => fireEvent(field, "submitEditing"));
+  await dispatchAndWait(() => fireEvent(field, "submitEditing"));
 }
 
 /** Chooses the option with `value` in the SelectField labelled `label`. */
 export async function selectOption(label, value) {
   if (Platform.OS === "ios") await tap(new RegExp(`^${label}: `));
   const picker = screen.UNSAFE_getAllByProps({ prompt: label }).at(0);
-  await interact(() => picker.props.onValueChange(value));
+  await dispatchAndWait(() => picker.props.onValueChange(value));
   if (Platform.OS === "ios") await tap(/^(Done|Tamam)$/);
 }
 
 /** Chooses `date` in the open DatePickerModal. */
 export async function pickDate(date) {
   const picker = await screen.findByTestId("datePicker");
-  await interact(() => fireEvent(picker, "change", date));
+  await dispatchAndWait(() => fireEvent(picker, "change", date));
   if (Platform.OS === "ios") await tap(/^(Done|Tamam)$/);
 }

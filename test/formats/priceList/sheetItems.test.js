@@ -116,7 +116,7 @@ describe("currencies", () => {
     expect(rowErrors).toContainEqual(expect.objectContaining({ name: "Rail", code: "otherCurrency", text: "EUR" }));
   });
 
-  test("holds back a selling price in another currency than the buying price", async () => {
+  test("rejects a selling price in another currency than the buying price", async () => {
     const lines = ["Ürün;Birim;Alış fiyatı;Döviz;Satış fiyatı;Döviz", "Rail;m;300;TL;12;EUR"];
     const { rowErrors } = await readLines(lines, { columns: { name: 0, unit: 1, currency: 3, unitPrice: 4 } });
     expect(rowErrors).toMatchObject([{ code: "otherCurrency", text: "EUR" }]);

@@ -63,7 +63,7 @@ export function PhotoEditor({ title, annotatedPhoto, image, fonts, measurementId
         icon="arrow-undo-outline"
         label={format.t("photoEditor.undo")}
         isDisabled={!hasChanges}
-        onPress={editor.undo}
+        onPress={editor.undoChange}
       />
       <HeaderButton
         icon="share-outline"

@@ -25,7 +25,7 @@ export function useAnnotationEditor({ annotations: savedAnnotations, measurement
     setHistory((states) => [...states, change(states[states.length - 1])]);
   }
 
-  function undo() {
+  function undoChange() {
     services.haptics.tapLight();
     setHistory((states) => (states.length > 1 ? states.slice(0, -1) : states));
   }
@@ -67,5 +67,5 @@ export function useAnnotationEditor({ annotations: savedAnnotations, measurement
   }
 
   const hasChanges = history.length > 1;
-  return { annotations, hasChanges, undo, addAnnotation, editAnnotation, moveAnnotation, deleteAnnotation };
+  return { annotations, hasChanges, undoChange, addAnnotation, editAnnotation, moveAnnotation, deleteAnnotation };
 }
