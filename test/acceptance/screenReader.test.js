@@ -5,7 +5,7 @@ import { chooseMenuItem, tap, waitUntilIdle } from "../support/user";
 
 test.each([
   ["a sheet", "Agreed total", "Agreed total"],
-  ["an alert", "Delete draft", "Delete draft Q-2026-0001?"],
+  ["an alert", "Delete draft", "Delete draft\nQ-2026-0001?"],
 ])("the focus moves to the title of %s", async (_, menuItem, expectedTitle) => {
   const { services } = await openDraft();
   await chooseMenuItem(menuItem);
