@@ -30,7 +30,7 @@ export function NoResults({ searchText, action }) {
  */
 export function PagedList({ query, renderRow, getGroupKey, renderGroupHeader, getRowKey, header, emptyState }) {
   const { rows } = query;
-  const scrollStyles = useScrollStyles();
+  const { style, contentContainerStyle } = useScrollStyles();
 
   function isGroupBoundary(row, adjacentRow) {
     return adjacentRow === undefined || getGroupKey?.(row) !== getGroupKey?.(adjacentRow);
@@ -57,21 +57,22 @@ export function PagedList({ query, renderRow, getGroupKey, renderGroupHeader, ge
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={KeyboardSpacer}
       ListEmptyComponent={
-        <View style={styles.empty}>{query.isLoading || query.error ? <QueryState query={query} /> : emptyState}</View>
+        <View style={styles.fill}>{query.isLoading || query.error ? <QueryState query={query} /> : emptyState}</View>
       }
       onEndReached={query.loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      {...scrollStyles}
+      style={style}
+      contentContainerStyle={[contentContainerStyle, rows.length === 0 && styles.fill]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.md },
-  // Near the top rather than centred, where the keyboard of a search field would cover it.
-  empty: { paddingTop: spacing.lg },
+  // Centres the states of an empty list in the space that KeyboardSpacer leaves.
+  fill: { flexGrow: 1 },
   groupEnd: { paddingBottom: spacing.sm },
 });

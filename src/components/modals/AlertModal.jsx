@@ -30,7 +30,14 @@ export function AlertModal({ icon, tone = "accent", title, message, buttons = []
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <View style={styles.summary}>
             <IconTile icon={icon} tone={tone} size={60} isRound />
-            <Text ref={titleRef} variant="heading" role="heading" isCentered style={styles.title}>
+            <Text
+              ref={titleRef}
+              variant="heading"
+              role="heading"
+              isCentered
+              maxFontSizeMultiplier={1.7}
+              style={styles.title}
+            >
               {title}
             </Text>
             {Boolean(message) && (

@@ -1,5 +1,4 @@
 import { Button } from "../../components/Button";
-import { Card } from "../../components/Card";
 import { FormField } from "../../components/fields/FormField";
 import { Sheet } from "../../components/modals/Sheet";
 import { QueryState } from "../../components/QueryState";
@@ -30,31 +29,29 @@ function JobFormSheet({ job: { id, customerId, title = "", reference = "", siteA
       footer={<Button label={t("common.save")} isBusy={isSaving} onPress={saveForm} />}
       onClose={onClose}
     >
-      <Card>
-        <FormField
-          form={form}
-          name="title"
-          nextName="reference"
-          label={t("job.title")}
-          hint={t("job.titleExample")}
-          autoFocus={!id}
-        />
-        <FormField
-          form={form}
-          name="reference"
-          nextName="siteAddress"
-          label={t("job.reference")}
-          type="code"
-          hint={t("job.referenceHint")}
-        />
-        <FormField
-          form={form}
-          name="siteAddress"
-          label={t("job.siteAddress")}
-          type="multiline"
-          hint={t("job.siteAddressHint")}
-        />
-      </Card>
+      <FormField
+        form={form}
+        name="title"
+        nextName="reference"
+        label={t("job.title")}
+        hint={t("job.titleExample")}
+        autoFocus={!id}
+      />
+      <FormField
+        form={form}
+        name="reference"
+        nextName="siteAddress"
+        label={t("job.reference")}
+        type="code"
+        hint={t("job.referenceHint")}
+      />
+      <FormField
+        form={form}
+        name="siteAddress"
+        label={t("job.siteAddress")}
+        type="multiline"
+        hint={t("job.siteAddressHint")}
+      />
     </Sheet>
   );
 }

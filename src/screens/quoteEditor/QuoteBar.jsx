@@ -10,6 +10,9 @@ import { useQuoteFields, useQuoteStore } from "./quoteContext";
 import { TotalSummary } from "./TotalSummary";
 import { useCompleteQuoteAction } from "./useCompleteQuoteAction";
 
+// Larger labels would stack the buttons, and the bar would cover a third of a small screen.
+const MAX_BUTTON_FONT_SCALE = 1.5;
+
 function QuoteTotal() {
   const { t, formatMoney } = useFormat();
   const { totalAmount, currency, vatPct } = useQuoteFields("totalAmount", "currency", "vatPct");
@@ -40,7 +43,7 @@ function MainButton() {
     return { label: t("quoteEditor.newRevision"), onPress: lifecycle.createRevision };
   }
 
-  return <Button {...getButtonProps()} style={styles.mainButton} />;
+  return <Button {...getButtonProps()} maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE} style={styles.mainButton} />;
 }
 
 export function QuoteBar() {

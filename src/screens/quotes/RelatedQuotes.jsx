@@ -13,11 +13,14 @@ const PAGE_SIZE = 10;
 
 function RelatedQuoteList({ query, shouldShowJob }) {
   const { t, formatDate } = useFormat();
-  if (query.isLoading || query.error) return <QueryState query={query} isCompact />;
   if (query.rows.length === 0) {
     return (
       <Card>
-        <EmptyState icon="document-text-outline" message={t("quotes.emptyTitle")} isCompact />
+        {query.isLoading || query.error ? (
+          <QueryState query={query} isCompact />
+        ) : (
+          <EmptyState icon="document-text-outline" message={t("quotes.emptyTitle")} isCompact />
+        )}
       </Card>
     );
   }
