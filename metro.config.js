@@ -1,7 +1,3 @@
-const { getDefaultConfig } = require("expo/metro-config");
+const { createMetroConfig } = require("./scripts/createMetroConfig");
 
-const config = getDefaultConfig(__dirname);
-// The browser preview loads SQLite and Skia as WebAssembly.
-config.resolver.assetExts.push("wasm");
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);
