@@ -55,7 +55,13 @@ export function QuoteBar() {
     <BottomBar>
       <QuoteTotal />
       <ButtonRow>
-        <Button label={t("quoteEditor.preview")} variant="secondary" onPress={openPreview} style={BUTTON_GROW} />
+        <Button
+          label={t("quoteEditor.preview")}
+          maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+          variant="secondary"
+          onPress={openPreview}
+          style={BUTTON_GROW}
+        />
         <MainButton />
       </ButtonRow>
     </BottomBar>
