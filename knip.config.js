@@ -1,6 +1,7 @@
 module.exports = {
   entry: [
     "metro.config.js",
+    "bench/{*.js,support/{replaceFetchGlobals,setUpRuntime}.js}",
     "dev/{index,metro.config}.js",
     // The preview's automation hook loads these by name.
     "dev/sampleData/*.js",
