@@ -27,7 +27,7 @@ export function AlertModal({ icon, tone = "accent", title, message, buttons = []
         entering={FADE_IN}
         style={styles.card}
       >
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <ScrollView bounces={false} persistentScrollbar contentContainerStyle={styles.content}>
           <View style={styles.summary}>
             <IconTile icon={icon} tone={tone} size={60} isRound />
             <Text
