@@ -37,8 +37,16 @@ function CountRow({ recordType, count, currentCount }) {
     >
       {!isNarrow && <Icon name={RECORD_ICONS[recordType]} color="textSecondary" />}
       <Text style={isStacked && current !== null ? styles.stackedName : styles.name}>{name}</Text>
-      {current !== null && <Cell color="textSecondary">{current}</Cell>}
-      <Cell variant="row">{backup}</Cell>
+      {current === null ? (
+        <Text variant="row" isFigure>
+          {backup}
+        </Text>
+      ) : (
+        <>
+          <Cell color="textSecondary">{current}</Cell>
+          <Cell variant="row">{backup}</Cell>
+        </>
+      )}
     </View>
   );
 }

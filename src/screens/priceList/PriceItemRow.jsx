@@ -22,7 +22,7 @@ export function describePriceItem({ unit, wastePct, minimumQuantity }, format) {
 }
 
 /** An item with its price in `currency`, which `trailing` replaces if given. Other props go to Row. */
-export function PriceItemRow({ item, currency, trailing, ...props }) {
+export function PriceItemRow({ item, currency, trailing, shouldStack, ...props }) {
   const format = useFormat();
   const unitPrice = getItemPrice(item, currency);
   const priceText = unitPrice === null ? "" : format.formatMoney(unitPrice, currency);
@@ -37,7 +37,7 @@ export function PriceItemRow({ item, currency, trailing, ...props }) {
       titleColor={item.active ? "text" : "textSecondary"}
       subtitle={describePriceItem(item, format)}
       trailing={trailing === undefined ? defaultPrice : trailing}
-      shouldStack={priceText.length > MAX_TRAILING_PRICE_LENGTH}
+      shouldStack={shouldStack || priceText.length > MAX_TRAILING_PRICE_LENGTH}
       {...props}
     />
   );

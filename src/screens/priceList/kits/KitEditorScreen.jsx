@@ -3,7 +3,6 @@ import { Banner } from "../../../components/Banner";
 import { BottomBar } from "../../../components/BottomBar";
 import { Button } from "../../../components/Button";
 import { Card } from "../../../components/Card";
-import { EmptyState } from "../../../components/EmptyState";
 import { FormField } from "../../../components/fields/FormField";
 import { Header } from "../../../components/Header";
 import { IconButton } from "../../../components/IconButton";
@@ -23,18 +22,6 @@ import { KitItemCard } from "./KitItemCard";
 
 const NEW_KIT = { name: "", items: [] };
 const DEFAULT_BASES = { m2: "area", m: "run", kg: "run", piece: "pieces", set: "pieces" };
-
-function ItemListFooter({ itemCount, onAddItem }) {
-  const { t } = useFormat();
-  const addAction = { label: t("priceList.addItem"), icon: "add", onPress: onAddItem };
-  if (itemCount >= MAX_KIT_ITEMS) return <Banner message={t("kits.full", { max: MAX_KIT_ITEMS })} />;
-  if (itemCount > 0) return <Button variant="secondary" {...addAction} />;
-  return (
-    <Card>
-      <EmptyState icon="layers-outline" tone="purple" message={t("kits.itemsHint")} action={addAction} isCompact />
-    </Card>
-  );
-}
 
 function KitEditor({ kit, navigation }) {
   const { db, format } = useApp();
@@ -99,7 +86,7 @@ function KitEditor({ kit, navigation }) {
       <Card>
         <FormField form={form} name="name" label={t("kits.name")} autoFocus={!kit.id} />
       </Card>
-      <Section title={t("kits.items")}>
+      <Section title={t("kits.items")} description={fields.length === 0 && t("kits.itemsHint")}>
         {fields.map(({ id, priceItem }, index) => (
           <KitItemCard
             key={id}
@@ -111,7 +98,11 @@ function KitEditor({ kit, navigation }) {
           />
         ))}
         {Boolean(itemsMessage) && <Banner tone="danger" message={itemsMessage} />}
-        <ItemListFooter itemCount={fields.length} onAddItem={addItem} />
+        {fields.length < MAX_KIT_ITEMS ? (
+          <Button label={t("priceList.addItem")} icon="add" variant="secondary" onPress={addItem} />
+        ) : (
+          <Banner message={t("kits.full", { max: MAX_KIT_ITEMS })} />
+        )}
       </Section>
     </Screen>
   );

@@ -9,11 +9,13 @@ import { Text } from "../../../components/Text";
 import { KIT_BASES, UNITS_BY_BASIS } from "../../../domain/priceItem";
 import { useFormat } from "../../../state/appContext";
 import { spacing } from "../../../theme/tokens";
+import { useLayout } from "../../../theme/useLayout";
 import { PriceItemRow } from "../PriceItemRow";
 
 /** The basis and factor of the kit item at `index` of the form's `items`. */
 export function KitItemCard({ form, index, priceItem, currency, onRemove }) {
   const { t, formatUnit } = useFormat();
+  const { isNarrow } = useLayout();
   const { field: basis } = useController({ control: form.control, name: `items.${index}.basis` });
   const basisUnit = UNITS_BY_BASIS[basis.value];
   const factorLabel = basisUnit ? t("kits.quantityPer", { unit: formatUnit(basisUnit) }) : t("kits.quantity");
@@ -23,6 +25,7 @@ export function KitItemCard({ form, index, priceItem, currency, onRemove }) {
       <PriceItemRow
         item={priceItem}
         currency={currency}
+        shouldStack={isNarrow}
         action={
           <IconButton
             icon="close"
