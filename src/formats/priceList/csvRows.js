@@ -25,16 +25,8 @@ function getEncodingSample(bytes) {
   return bytes.subarray(start, start + 2 * SAMPLE_LENGTH);
 }
 
-function isUtf8(sample) {
-  const text = iconv.decode(Buffer.from(sample), "utf8");
-  // A full-length sample can end inside a character. A NUL means UTF-16 without a byte order mark.
-  return !/[\0\ufffd]/.test(sample.length === 2 * SAMPLE_LENGTH ? text.slice(0, -1) : text);
-}
-
-// Most files are UTF-8, which is far quicker to confirm than to detect.
 function detectEncoding(bytes) {
-  const sample = getEncodingSample(bytes);
-  const encoding = isUtf8(sample) ? "UTF-8" : detect(sample);
+  const encoding = detect(getEncodingSample(bytes));
   return ENCODING_ALIASES[encoding] ?? encoding;
 }
 
