@@ -48,3 +48,27 @@ test("on a desktop the app runs in a phone-sized frame, with shares beside it", 
   expect(await frame.evaluate(() => window.innerWidth)).toBe(390);
   await expect(page.locator("aside .share-card")).toContainText("Q-2026-0001.pdf");
 });
+
+test.describe("at 200 % text size", () => {
+  test.beforeEach(({ page }) => page.goto("?locale=en-GB&fontScale=2"));
+
+  test("body text is twice its size", async ({ page }) => {
+    await expect(page.getByText(en.setup.tagline)).toHaveCSS("font-size", "30px");
+  });
+
+  test("a text stops growing at its maxFontSizeMultiplier", async ({ page }) => {
+    await expect(page.getByText(en.setup.welcome)).toHaveCSS("font-size", "36.4px");
+  });
+
+  test("a text field is twice its size", async ({ page }) => {
+    await expect(page.getByRole("textbox", { name: en.company.name })).toHaveCSS("font-size", "32px");
+  });
+
+  test("the layout still follows the text size after a resize", async ({ page }) => {
+    const trade = page.getByRole("radio", { name: en.trades.glass });
+    await trade.waitFor();
+    await page.setViewportSize({ width: 400, height: 844 });
+    // One card a row, where the normal text size has two.
+    await expect(trade).toHaveCSS("width", "368px");
+  });
+});
