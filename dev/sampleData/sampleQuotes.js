@@ -1,6 +1,6 @@
 import Big from "big.js";
 import { subDays } from "date-fns/subDays";
-import { markSent } from "../../src/actions/sendQuote";
+import { markSent } from "./markSent";
 import { getMeasurement } from "../../src/db/measurements";
 import { closeQuote, createRevision } from "../../src/db/quoteLifecycle";
 import { addQuoteLines } from "../../src/db/quoteLines";

@@ -9,7 +9,7 @@ async function addLargeExpiredQuotes({ app, ids, load }) {
     const line = { description: "Glass", quantity: "1", unit: "set", unitPrice };
     await load("db/quoteLines").addQuoteLines(app.db, quoteId, [line]);
     await load("db/quotes").updateDraft(app.db, quoteId, { validUntil: `2026-03-${14 - index}` });
-    await load("actions/sendQuote").markSent(app, quoteId);
+    await load("sampleData/markSent").markSent(app, quoteId);
   }
 }
 
@@ -18,7 +18,7 @@ async function addEuroQuote({ app, ids, load }) {
   const quoteId = await load("actions/startQuote").startQuote(app, { customerId: ids.customers.main });
   const line = { description: "Glass", quantity: "1", unit: "set", unitPrice: "1234567890" };
   await load("db/quoteLines").addQuoteLines(app.db, quoteId, [line]);
-  await load("actions/sendQuote").markSent(app, quoteId);
+  await load("sampleData/markSent").markSent(app, quoteId);
 }
 
 async function addThirdRevision({ app: { db }, ids, load }) {

@@ -4,7 +4,6 @@ import { requireDraft } from "../db/quotes";
 import { AppError } from "../domain/appError";
 import { getStoragePath } from "../domain/storagePaths";
 import { deleteUnreferencedFiles } from "./mediaFiles";
-import { loadQuoteSource } from "./quoteDocument";
 
 async function assertDraftUnchanged(tx, { quote, lines }) {
   const currentContent = [await requireDraft(tx, quote.id), await listQuoteLines(tx, quote.id)];
@@ -29,9 +28,4 @@ export async function markSourceSent(app, source) {
     await deleteUnreferencedFiles(app, filePaths);
     throw error;
   }
-}
-
-/** Locks a draft as it prints now. */
-export async function markSent(app, quoteId, progressOptions) {
-  await markSourceSent(app, await loadQuoteSource(app, quoteId, progressOptions));
 }

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { markSent } from "../../src/actions/sendQuote";
+import { markSent } from "../../dev/sampleData/markSent";
 import { updateCustomer } from "../../src/db/customers";
 import { updateJob } from "../../src/db/jobs";
 import { closeQuote, createRevision } from "../../src/db/quoteLifecycle";

@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { markSent } from "../../src/actions/sendQuote";
+import { markSent } from "../../dev/sampleData/markSent";
 import { getPhoto } from "../../src/db/photos";
 import { listQuotePhotos, setQuotePhotos } from "../../src/db/quotePhotos";
 import { getQuoteSnapshot } from "../../src/db/quoteSnapshots";

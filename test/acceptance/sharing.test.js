@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
-import { markSent } from "../../src/actions/sendQuote";
+import { markSent } from "../../dev/sampleData/markSent";
 import { updateCustomer } from "../../src/db/customers";
 import { createRevision } from "../../src/db/quoteLifecycle";
 import { getQuote } from "../../src/db/quotes";

@@ -1,5 +1,5 @@
 import { createQuoteDocument } from "../../src/actions/quoteDocument";
-import { markSent } from "../../src/actions/sendQuote";
+import { markSent } from "../../dev/sampleData/markSent";
 import { getPhoto } from "../../src/db/photos";
 import { getQuoteSnapshot } from "../../src/db/quoteSnapshots";
 import { getSettings } from "../../src/db/settings";

@@ -1,6 +1,6 @@
 import { addQuoteSample } from "../../dev/sampleData/addQuoteSample";
 import { QUOTE_SAMPLES } from "../../dev/sampleData/quoteSamples";
-import { markSent } from "../../src/actions/sendQuote";
+import { markSent } from "../../dev/sampleData/markSent";
 import { createWorkshopDocument } from "../../src/actions/workshopDocument";
 import { closeQuote, createRevision } from "../../src/db/quoteLifecycle";
 import { addQuoteLines } from "../../src/db/quoteLines";

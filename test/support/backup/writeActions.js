@@ -7,7 +7,7 @@ import { deleteJob, startJob } from "../../../src/actions/jobs";
 import * as measurementActions from "../../../src/actions/measurements";
 import { deletePhoto, importPhoto } from "../../../src/actions/photos";
 import { seedTrade } from "../../../src/actions/seedTrade";
-import { markSent } from "../../../src/actions/sendQuote";
+import { markSent } from "../../../dev/sampleData/markSent";
 import { changeCurrency, saveQuoteDefaults } from "../../../src/actions/settings";
 import { startQuote } from "../../../src/actions/startQuote";
 import { dismissBackupReminder, recordBackup } from "../../../src/db/backups";
