@@ -36,6 +36,12 @@ test("acceptance check 2: a rectangle of 120 × 250 cm with count 3 shows 9.000 
   expect(screen.getByText("9.000 m²")).toBeOnTheScreen();
 });
 
+test("an opening past the limit of 20 is refused with the limit", async () => {
+  await openNewMeasurement();
+  for (let openingNumber = 1; openingNumber <= 21; openingNumber++) await tap("Add opening");
+  expect(screen.getByText("A measurement holds at most 20 openings.")).toBeOnTheScreen();
+});
+
 describe("an L with legs 300 and 200 and depth 60", () => {
   beforeEach(async () => {
     await openNewMeasurement();

@@ -3,6 +3,7 @@ import { MAX_OPENING_COUNT } from "../../domain/measurementValidation";
 import { isRunShape } from "../../domain/shapes";
 import { canHaveOpenings } from "../../forms/measurementForm";
 import { useFormat } from "../../state/appContext";
+import { showToast } from "../../state/toasts";
 import { DetailsModal } from "./DetailsModal";
 import { useEditorDispatch, useEditorState, useEditorStore } from "./editorStore";
 import { TemplatesModal } from "./TemplatesModal";
@@ -15,7 +16,7 @@ export function useEditorOptions() {
   const dispatch = useEditorDispatch();
   const canHaveHeight = useEditorState(({ form }) => isRunShape(form.shape));
   const hasHeight = useEditorState(({ form }) => form.hasHeight);
-  const canAddOpening = useEditorState(({ form }) => canHaveOpenings(form) && form.openingCount < MAX_OPENING_COUNT);
+  const canAddOpening = useEditorState(({ form }) => canHaveOpenings(form));
   const hasNote = useEditorState(({ form }) => form.note !== "");
 
   async function pickTemplate() {
@@ -31,6 +32,11 @@ export function useEditorOptions() {
     const { label, note } = store.getState().form;
     const details = await showModal(DetailsModal, { label, note });
     if (details) dispatch({ type: "setDetails", ...details });
+  }
+
+  function addOpening() {
+    if (store.getState().form.openingCount < MAX_OPENING_COUNT) dispatch({ type: "addOpening" });
+    else showToast(t("measurementEditor.tooManyOpenings", { max: MAX_OPENING_COUNT }), { type: "error" });
   }
 
   return [
@@ -53,7 +59,7 @@ export function useEditorOptions() {
       icon: "add",
       label: t("measurementEditor.addOpening"),
       shortLabel: t("measurementEditor.opening"),
-      onPress: () => dispatch({ type: "addOpening" }),
+      onPress: addOpening,
     },
   ].filter(Boolean);
 }
