@@ -31,14 +31,14 @@ export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={styles.layer}>
-      <Toast config={TOAST_TYPES} topOffset={insets.top} swipeable={false} />
+    <View style={[styles.layer, { top: insets.top }]}>
+      <Toast config={TOAST_TYPES} topOffset={0} swipeable={false} />
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  layer: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "none" },
+  layer: { position: "absolute", left: 0, right: 0, pointerEvents: "none" },
   card: {
     width: "92%",
     maxWidth: 480,
